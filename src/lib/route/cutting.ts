@@ -1,0 +1,116 @@
+import { RAD, signedDeg } from "../angles";
+import type { Pieces } from "./pieces";
+
+// Both sit a hair under the spec's 60 s and 1 km, so that rounding cannot carry a stretch past them.
+const MAX_SECONDS = 60 - 1e-9;
+const MAX_METRES = 1000 - 0.01;
+const COS_MAX_SWING = Math.cos(10 * RAD);
+
+/** A nearly straight part of a leg. It becomes a segment once it has a departure time. */
+export type Stretch = {
+  /** From the start of the trip. */
+  startSec: number;
+  durationSec: number;
+  distanceM: number;
+  /** The unit vector along which the vehicle's front points. */
+  east: number;
+  north: number;
+  covered: boolean;
+  /** The end lies on this piece, at this position. The start is the end of the stretch before. */
+  endPiece: number;
+  endLat: number;
+  endLng: number;
+  midLat: number;
+  midLng: number;
+};
+
+/** Cuts at the time and length limits, where the heading has swung, and at tunnel mouths. */
+export function cutIntoStretches(pieces: Pieces, legStartSec: number): Stretch[] {
+  const { leg, eastM, northM, lengthM, pace, secondsPerPace, covered } = pieces;
+  const { points } = leg;
+  const count = lengthM.length;
+  const stretches: Stretch[] = [];
+  if (count === 0) return stretches;
+
+  let piece = 0;
+  let pieceLeft = 1;
+  let startSec = legStartSec;
+  let { lat, lng } = points[0];
+  // A vehicle that stands still keeps its heading; north serves only a leg that never moves.
+  let east = 0;
+  let north = 1;
+
+  while (piece < count) {
+    const inTunnel = covered[piece];
+    let seconds = 0;
+    let metres = 0;
+    let sumEast = 0;
+    let sumNorth = 0;
+    let firstEast = 0;
+    let firstNorth = 0;
+
+    for (; piece < count && covered[piece] === inTunnel; piece++, pieceLeft = 1) {
+      const length = lengthM[piece];
+      const pieceEast = eastM[piece];
+      const pieceNorth = northM[piece];
+      if (metres > 0) {
+        if (pieceEast * firstEast + pieceNorth * firstNorth < COS_MAX_SWING * length) break;
+      } else if (length > 0) {
+        firstEast = pieceEast / length;
+        firstNorth = pieceNorth / length;
+      }
+
+      const duration = pace[piece] * secondsPerPace;
+      let share = pieceLeft;
+      if (seconds + duration * share > MAX_SECONDS) share = (MAX_SECONDS - seconds) / duration;
+      if (metres + length * share > MAX_METRES) share = (MAX_METRES - metres) / length;
+      seconds += duration * share;
+      metres += length * share;
+      sumEast += pieceEast * share;
+      sumNorth += pieceNorth * share;
+      if (share < pieceLeft) {
+        pieceLeft -= share;
+        break;
+      }
+    }
+
+    const chord = Math.sqrt(sumEast * sumEast + sumNorth * sumNorth);
+    if (chord > 0) {
+      east = sumEast / chord;
+      north = sumNorth / chord;
+    }
+    const onPoint = pieceLeft === 1;
+    const from = points[piece];
+    const to = onPoint ? from : points[piece + 1];
+    const endLat = from.lat + (to.lat - from.lat) * (1 - pieceLeft);
+    const endLng = signedDeg(from.lng + signedDeg(to.lng - from.lng) * (1 - pieceLeft));
+    stretches.push({
+      startSec,
+      durationSec: seconds,
+      distanceM: metres,
+      east,
+      north,
+      covered: inTunnel === 1,
+      endPiece: onPoint ? piece - 1 : piece,
+      endLat,
+      endLng,
+      midLat: (lat + endLat) / 2,
+      midLng: lng + signedDeg(endLng - lng) / 2,
+    });
+    startSec += seconds;
+    lat = endLat;
+    lng = endLng;
+  }
+
+  faceFirstMove(stretches);
+  return stretches;
+}
+
+/** A wait at the start of a leg faces the way that the vehicle then leaves. */
+function faceFirstMove(stretches: Stretch[]): void {
+  const first = stretches.findIndex((stretch) => stretch.distanceM > 0);
+  for (let i = 0; i < first; i++) {
+    stretches[i].east = stretches[first].east;
+    stretches[i].north = stretches[first].north;
+  }
+}

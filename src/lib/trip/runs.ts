@@ -1,0 +1,58 @@
+import type { Exposure, Position, Segment, TimedLeg } from "../../types/trip";
+import { RAD, signedDeg } from "../angles";
+import { endMsOf } from "./verdict";
+
+/** What the map and the timeline call a segment. */
+export type Light = Exposure | "tunnel";
+
+/** Neighbouring segments of one leg in the same light. */
+export type Run = { legIndex: number; light: Light; startMs: number; endMs: number; segments: Segment[] };
+
+export function lightOf({ exposure, covered }: Segment): Light {
+  return covered && exposure !== "none_night" ? "tunnel" : exposure;
+}
+
+export function joinIntoRuns(legs: TimedLeg[]): Run[] {
+  const runs: Run[] = [];
+  for (const leg of legs) {
+    let run: Run | undefined;
+    for (const segment of leg.segments) {
+      const light = lightOf(segment);
+      if (run?.light !== light) {
+        run = { legIndex: leg.index, light, startMs: segment.startMs, endMs: 0, segments: [] };
+        runs.push(run);
+      }
+      run.segments.push(segment);
+      run.endMs = endMsOf(segment);
+    }
+  }
+  return runs;
+}
+
+/** The line that neighbouring segments of a leg follow. */
+export function shapeOf(segments: Segment[], legPoints: Position[]): Position[] {
+  const first = segments[0];
+  const last = segments[segments.length - 1];
+  return [first.start, ...legPoints.slice(first.innerPoints[0], last.innerPoints[1]), last.end];
+}
+
+export function nearestSegment(legs: TimedLeg[], target: Position): { leg: TimedLeg; segment: Segment } | null {
+  const lngScale = Math.cos(target.lat * RAD);
+  let nearest: { leg: TimedLeg; segment: Segment } | null = null;
+  let least = Infinity;
+  for (const leg of legs) {
+    for (const segment of leg.segments) {
+      const x = signedDeg(segment.start.lng - target.lng) * lngScale;
+      const y = segment.start.lat - target.lat;
+      const dx = signedDeg(segment.end.lng - segment.start.lng) * lngScale;
+      const dy = segment.end.lat - segment.start.lat;
+      const along = Math.min(1, Math.max(0, -(x * dx + y * dy) / (dx * dx + dy * dy) || 0));
+      const squared = (x + along * dx) ** 2 + (y + along * dy) ** 2;
+      if (squared < least) {
+        least = squared;
+        nearest = { leg, segment };
+      }
+    }
+  }
+  return nearest;
+}
