@@ -6,7 +6,7 @@ export { trafficSideFor } from "./advice/traffic";
 export { RAD, signedDeg } from "./angles";
 export { backwardsPath, secondsAtTypicalSpeed, straightPath, TYPICAL_KMH } from "./route/approximate";
 export { findPlaceClash, isSameItinerary, isSamePlace, placesInOrder, reverseItinerary } from "./route/itinerary";
-export { metresBetween } from "./route/sphere";
+export { metresBetween, shareNearest } from "./route/sphere";
 export type { SeatId } from "./seats/cabins";
 export { sunEventsBetween, type SunEvents } from "./sun/events";
 export { sunPosition } from "./sun/position";

@@ -6,7 +6,7 @@ export const RELAY_ERRORS = ["bad-request", "no-route", "timeout", "unavailable"
 export type RelayError = (typeof RELAY_ERRORS)[number];
 
 /** The limits that a rider can run into, so that the app can name them in any language. */
-export const REFUSAL_REASONS = ["too-far", "same-place"] as const;
+export const REFUSAL_REASONS = ["too-far", "same-place", "off-globe"] as const;
 export type RefusalReason = (typeof REFUSAL_REASONS)[number];
 
 /** `message` names the cause in English, for people who call the relay themselves. */

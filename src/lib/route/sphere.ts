@@ -34,3 +34,14 @@ export function greatCircle(a: Position, b: Position, pieces: number): Position[
   points.push({ lat: b.lat, lng: b.lng });
   return points;
 }
+
+/** How far along a short piece, from 0 to 1, a target is nearest, and the square of that gap in degrees. */
+export function shareNearest(from: Position, to: Position, target: Position): { share: number; gapSquared: number } {
+  const lngScale = Math.cos(target.lat * RAD);
+  const x = signedDeg(from.lng - target.lng) * lngScale;
+  const y = from.lat - target.lat;
+  const dx = signedDeg(to.lng - from.lng) * lngScale;
+  const dy = to.lat - from.lat;
+  const share = Math.min(1, Math.max(0, -(x * dx + y * dy) / (dx * dx + dy * dy) || 0));
+  return { share, gapSquared: (x + share * dx) ** 2 + (y + share * dy) ** 2 };
+}

@@ -1,5 +1,5 @@
 import type { Exposure, Position, Segment, TimedLeg } from "../../types/trip";
-import { RAD, signedDeg } from "../angles";
+import { shareNearest } from "../route/sphere";
 import { endMsOf } from "./verdict";
 
 /** What the map and the timeline call a segment. */
@@ -37,19 +37,13 @@ export function shapeOf(segments: Segment[], legPoints: Position[]): Position[] 
 }
 
 export function nearestSegment(legs: TimedLeg[], target: Position): { leg: TimedLeg; segment: Segment } | null {
-  const lngScale = Math.cos(target.lat * RAD);
   let nearest: { leg: TimedLeg; segment: Segment } | null = null;
   let least = Infinity;
   for (const leg of legs) {
     for (const segment of leg.segments) {
-      const x = signedDeg(segment.start.lng - target.lng) * lngScale;
-      const y = segment.start.lat - target.lat;
-      const dx = signedDeg(segment.end.lng - segment.start.lng) * lngScale;
-      const dy = segment.end.lat - segment.start.lat;
-      const along = Math.min(1, Math.max(0, -(x * dx + y * dy) / (dx * dx + dy * dy) || 0));
-      const squared = (x + along * dx) ** 2 + (y + along * dy) ** 2;
-      if (squared < least) {
-        least = squared;
+      const { gapSquared } = shareNearest(segment.start, segment.end, target);
+      if (gapSquared < least) {
+        least = gapSquared;
         nearest = { leg, segment };
       }
     }

@@ -1,0 +1,41 @@
+import type { Actor } from "@valhallajs/valhallajs";
+import PQueue from "p-queue";
+import * as z from "zod";
+import type { Itinerary, PathLeg, Position } from "../../src/types/trip";
+import type { SourceConfig } from "../config";
+import { connectUpstream } from "../upstream";
+import { readValhallaReply, valhallaRequest } from "./valhalla";
+
+/** Room for the largest route allowed, with its steps. */
+const MAX_REPLY_BYTES = 16_000_000;
+/** Node has four worker threads, and serving files needs some of them. */
+const LOCAL_SEARCHES = 2;
+
+// The two forms of "too long", "no road near" and "no way through". Any other error is the router's failure.
+const localRefusal = z.object({ code: z.literal([154, 170, 171, 442]) });
+const remoteRefusal = z.object({ code: z.enum(["DistanceExceeded", "NoRoute", "NoSegment"]) });
+
+/** Resolves to `null` where there is no way, and rejects when the router fails. */
+export type RoadSource = (itinerary: Itinerary<Position>, signal: AbortSignal) => Promise<PathLeg[] | null>;
+
+export function remoteRoads(config: SourceConfig): RoadSource {
+  const upstream = connectUpstream(config, MAX_REPLY_BYTES);
+  const validateStatus = (status: number): boolean => status === 200 || status === 400;
+  return async (itinerary, signal) => {
+    const request = { method: "POST", url: "/route", data: valhallaRequest(itinerary), validateStatus };
+    const { data } = await upstream(request, signal);
+    return remoteRefusal.safeParse(data).success ? null : readValhallaReply(data, itinerary);
+  };
+}
+
+export function localRoads(actor: Actor): RoadSource {
+  const queue = new PQueue({ concurrency: LOCAL_SEARCHES });
+  return async (itinerary, signal) => {
+    try {
+      return readValhallaReply(await queue.add(() => actor.route(valhallaRequest(itinerary)), { signal }), itinerary);
+    } catch (error) {
+      if (localRefusal.safeParse(error).success) return null;
+      throw error;
+    }
+  };
+}

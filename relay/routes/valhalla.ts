@@ -1,0 +1,79 @@
+import { decode } from "@googlemaps/polyline-codec";
+import * as z from "zod";
+import { placesInOrder } from "../../src/lib";
+import { pathLegSchema } from "../../src/types/messages";
+import type { Itinerary, PathLeg, Position, Vehicle } from "../../src/types/trip";
+import { coveredRanges, MAX_SNAP_METRES, roundToMillis } from "./legs";
+
+const CAR = { costing: "auto" };
+const COSTING: Record<Vehicle, object> = {
+  // Valhalla's "auto" is the car. Its scooter is the costing that keeps off motorways.
+  car: CAR,
+  auto: { costing: "motor_scooter", costing_options: { motor_scooter: { top_speed: 45 } } },
+  bus: { costing: "bus", costing_options: { bus: { top_speed: 60 } } },
+  train: CAR,
+};
+
+/** One request serves the local map and a remote server. */
+export function valhallaRequest(itinerary: Itinerary<Position>): object {
+  return {
+    locations: placesInOrder(itinerary).map(({ lat, lng }) => ({ lat, lon: lng, search_cutoff: MAX_SNAP_METRES })),
+    ...COSTING[itinerary.vehicle],
+    format: "osrm",
+    shape_format: "polyline6",
+    filters: { action: "include", attributes: ["shape_attributes.time", "shape_attributes.length"] },
+  };
+}
+
+const seconds = z.number().min(0);
+const intersectionSchema = z.object({
+  geometry_index: z.number().int().min(0),
+  turn_duration: seconds.default(0),
+  classes: z.array(z.string()).default([]),
+});
+const legSchema = z.object({
+  duration: seconds,
+  distance: z.number().min(0),
+  annotation: z.object({ duration: z.array(seconds) }),
+  steps: z.array(z.object({ intersections: z.array(intersectionSchema) })),
+});
+const replySchema = z.object({ routes: z.array(z.object({ geometry: z.string(), legs: z.array(legSchema) })).max(1) });
+
+/** The legs of a reply in OSRM's format, or `null` if it holds no way. Throws on anything else. */
+export function readValhallaReply(reply: unknown, itinerary: Itinerary<Position>): PathLeg[] | null {
+  const [route] = replySchema.parse(reply).routes;
+  // Two places that snap to one point give a leg of no length.
+  if (!route || route.legs.some((leg) => leg.distance === 0)) return null;
+
+  const points = decode(route.geometry, 6).map(([lat, lng]) => ({ lat, lng }));
+  let first = 0;
+  const legs = route.legs.map((leg) => {
+    const last = first + leg.annotation.duration.length;
+    const legPoints = points.slice(first, last + 1);
+    first = last;
+    return pathLegSchema.parse(toLeg(leg, legPoints));
+  });
+  if (first !== points.length - 1 || legs.length !== itinerary.stops.length + 1) {
+    throw new RangeError("The route's shape does not match its legs.");
+  }
+  return legs;
+}
+
+function toLeg({ duration, distance, annotation, steps }: z.infer<typeof legSchema>, points: Position[]): PathLeg {
+  const times = [...annotation.duration];
+  const covered = times.map(() => false);
+  const intersections = steps.flatMap((step) => step.intersections);
+  intersections.forEach(({ geometry_index: index, turn_duration: turnSec, classes }, i) => {
+    // The pieces' own times leave out the turns, which are up to a seventh of a trip in town.
+    if (index < times.length) times[index] += turnSec;
+    if (classes.includes("tunnel")) covered.fill(true, index, intersections[i + 1]?.geometry_index);
+  });
+
+  const scale = duration / (times.reduce((sum, time) => sum + time, 0) || 1);
+  return {
+    points,
+    distanceM: Math.round(distance),
+    tunnels: coveredRanges(covered),
+    ...roundToMillis(times.map((time) => time * scale)),
+  };
+}
