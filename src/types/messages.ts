@@ -39,7 +39,7 @@ export const pathLegSchema = z.object({
 
 export const routePathSchema: z.ZodMiniType<RoutePath> = z.object({
   approximate: z.boolean(),
-  legs: z.array(pathLegSchema).check(z.minLength(1), z.maxLength(MAX_STOPS + 1)),
+  legs: z.array(pathLegSchema).check(z.maxLength(MAX_STOPS + 1)),
 });
 
 export const suggestReplySchema = z.object({ places: z.array(placeSchema) });

@@ -36,17 +36,8 @@ export function shapeOf(segments: Segment[], legPoints: Position[]): Position[] 
   return [first.start, ...legPoints.slice(first.innerPoints[0], last.innerPoints[1]), last.end];
 }
 
-export function nearestSegment(legs: TimedLeg[], target: Position): { leg: TimedLeg; segment: Segment } | null {
-  let nearest: { leg: TimedLeg; segment: Segment } | null = null;
-  let least = Infinity;
-  for (const leg of legs) {
-    for (const segment of leg.segments) {
-      const { gapSquared } = shareNearest(segment.start, segment.end, target);
-      if (gapSquared < least) {
-        least = gapSquared;
-        nearest = { leg, segment };
-      }
-    }
-  }
-  return nearest;
+/** The index of the segment that passes nearest to a position. */
+export function nearestSegment(segments: Segment[], target: Position): number {
+  const gaps = segments.map(({ start, end }) => shareNearest(start, end, target).gapSquared);
+  return gaps.reduce((nearest, gap, index) => (gap < gaps[nearest] ? index : nearest), 0);
 }

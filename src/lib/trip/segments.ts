@@ -23,7 +23,7 @@ export function timeCourse(course: Course, departureMs: number): { legs: TimedLe
       const stretch = course.stretches[i];
       const { relAngleDeg, elevationDeg, isUp } = suns[i];
       const bearingDeg = compassDeg(Math.atan2(stretch.east, stretch.north) / RAD);
-      const startMs = departureMs + stretch.startSec * 1000;
+      const startMs = Math.round(departureMs + stretch.startSec * 1000);
       const end = { lat: stretch.endLat, lng: stretch.endLng };
       segments.push({
         startAt: isoOf(startMs),

@@ -38,5 +38,5 @@ export function secondsOf(segments: Segment[]): number {
 }
 
 export function endMsOf(segment: Segment): number {
-  return segment.startMs + segment.durationSec * 1000;
+  return Math.round(segment.startMs + segment.durationSec * 1000);
 }

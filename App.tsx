@@ -1,0 +1,37 @@
+import { QueryClientProvider } from "@tanstack/react-query";
+import { StatusBar } from "expo-status-bar";
+import { useEffect, useState, type ReactElement } from "react";
+import { ErrorBoundary } from "react-error-boundary";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+import { Direction } from "./src/components/Direction";
+import { Toasts } from "./src/components/Toasts";
+import { CrashScreen } from "./src/navigation/CrashScreen";
+import { ScreenStack } from "./src/navigation/ScreenStack";
+import { resetDraft } from "./src/state/draft";
+import { restoreStores } from "./src/state/launch";
+import { queryClient } from "./src/state/queryClient";
+import { usePalette } from "./src/theme/palette";
+
+export default function App(): ReactElement {
+  const { ground } = usePalette();
+  const [restored, setRestored] = useState(false);
+  useEffect(() => void restoreStores().then(() => setRestored(true)), []);
+
+  return (
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: ground }}>
+      <SafeAreaProvider>
+        <QueryClientProvider client={queryClient}>
+          <Direction style={{ flex: 1 }}>
+            {/* The form is emptied too, in case what it holds caused the error. */}
+            <ErrorBoundary FallbackComponent={CrashScreen} onReset={resetDraft}>
+              {restored && <ScreenStack />}
+            </ErrorBoundary>
+          </Direction>
+          <Toasts />
+          <StatusBar style="auto" />
+        </QueryClientProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,18 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Remark } from "./Remark";
+import { Words } from "./Words";
+
+export function ApproximateNotice(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Remark icon="info">
+      <Words look="small" style={{ fontWeight: "700" }}>
+        {t("route.approximate")}
+      </Words>
+      <Words look="small" tone="faintInk">
+        {t("route.approximateWhy")}
+      </Words>
+    </Remark>
+  );
+}

@@ -1,0 +1,52 @@
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useClock, usePhrases } from "../state/wording";
+import { deviceZone, hasPassed, instantOf, isOnDeviceTime, type WallClock } from "../time/zones";
+import type { Place } from "../types/trip";
+import { useNow } from "./useNow";
+import { WallClockInput } from "./WallClockInput";
+import { Words } from "./Words";
+
+type Props = {
+  label?: string;
+  origin: Place | null;
+  utcMs: number;
+  /** What was typed, if the caller keeps it. */
+  typed?: WallClock | null;
+  onChange: (utcMs: number, typed: WallClock) => void;
+};
+
+/** A time on the origin's clock, with what the rider should know about it. */
+export function DepartureField({ label, origin, utcMs, typed, onChange }: Props): ReactElement {
+  const { t } = useTranslation();
+  const say = usePhrases();
+  const zone = origin?.timeZone ?? deviceZone();
+  const clock = useClock(zone, utcMs);
+  const nowMs = useNow();
+  const [lastTyped, setLastTyped] = useState<WallClock | null>(null);
+
+  const wallClock = typed ?? lastTyped;
+  const reading = wallClock ? instantOf(wallClock, zone) : null;
+  const hints = [
+    reading?.skipped && reading.utcMs === utcMs && t("departure.skipped", { time: clock.time(utcMs) }),
+    origin && !isOnDeviceTime(utcMs, zone) && say.zone(origin, utcMs),
+    hasPassed(utcMs, nowMs) && t("departure.past"),
+  ].filter((hint) => typeof hint === "string");
+
+  function change(next: WallClock): void {
+    setLastTyped(next);
+    onChange(instantOf(next, zone).utcMs, next);
+  }
+
+  return (
+    <View style={{ gap: 4 }}>
+      <WallClockInput label={label ?? t("departure.label")} utcMs={utcMs} zone={zone} onChange={change} />
+      {hints.map((hint) => (
+        <Words key={hint} look="small" tone="faintInk">
+          {hint}
+        </Words>
+      ))}
+    </View>
+  );
+}

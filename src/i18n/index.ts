@@ -1,0 +1,41 @@
+import "./pluralRules";
+import { getLocales } from "expo-localization";
+import { createInstance } from "i18next";
+import { initReactI18next, useTranslation } from "react-i18next";
+import { firstSpoken, LANGUAGES, type Language, type Texts } from "./languages";
+import en from "./locales/en.json";
+
+declare module "i18next" {
+  interface CustomTypeOptions {
+    resources: { translation: Texts };
+  }
+}
+
+export const i18n = createInstance();
+
+void i18n.use(initReactI18next).init({
+  lng: "en",
+  fallbackLng: "en",
+  resources: { en: { translation: en } },
+  initAsync: false,
+  // Texts are only ever drawn as text, never as markup.
+  interpolation: { escapeValue: false },
+});
+
+let latestChoice: Language = "en";
+
+/** Switches every screen to a language code, or to the device's language for any other value. */
+export async function speak(choice: string): Promise<void> {
+  const language = firstSpoken([choice, ...getLocales().map((locale) => locale.languageCode)]);
+  latestChoice = language;
+  if (!i18n.hasResourceBundle(language, "translation")) {
+    i18n.addResourceBundle(language, "translation", (await LANGUAGES[language].load()).default);
+  }
+  if (latestChoice === language) await i18n.changeLanguage(language);
+}
+
+export function useLanguage(): { language: Language; direction: "ltr" | "rtl"; joined: boolean } {
+  const language = useTranslation().i18n.language as Language;
+  const { rightToLeft, joined = false } = LANGUAGES[language];
+  return { language, direction: rightToLeft ? "rtl" : "ltr", joined };
+}

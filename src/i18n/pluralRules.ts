@@ -1,0 +1,2 @@
+// Hermes has no Intl.PluralRules, and without it every language silently gets English plurals.
+import "intl-pluralrules";

@@ -1,0 +1,50 @@
+import type { NativeStackHeaderProps } from "@react-navigation/native-stack";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Direction } from "../components/Direction";
+import { IconTap } from "../components/Tap";
+import { Words } from "../components/Words";
+import { useLanguage } from "../i18n";
+import { CONTENT_WIDTH, SCREEN_MARGIN } from "../theme/metrics";
+import { usePalette } from "../theme/palette";
+
+/** Our own, because it must grow with large text and follow a change of language without a restart. */
+export function TitleBar({ navigation, options, back }: NativeStackHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const { sky } = usePalette();
+  const { direction } = useLanguage();
+  return (
+    <Direction style={{ backgroundColor: sky, paddingTop: useSafeAreaInsets().top }}>
+      <View style={styles.bar}>
+        {back && <IconTap icon={direction === "rtl" ? "chevronRight" : "chevronLeft"} label={t("app.back")} onPress={navigation.goBack} />}
+        <View style={[styles.titles, !back && styles.homeTitles]}>
+          <Words look={back ? "lead" : "title"} role="heading">
+            {options.title}
+          </Words>
+          {!back && (
+            <Words look="small" tone="faintInk">
+              {t("app.tagline")}
+            </Words>
+          )}
+        </View>
+        {!back && <IconTap icon="settings" label={t("settings.title")} onPress={() => navigation.navigate("Settings")} />}
+      </View>
+    </Direction>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: "row",
+    alignItems: "center",
+    alignSelf: "center",
+    width: "100%",
+    maxWidth: CONTENT_WIDTH + 2 * SCREEN_MARGIN,
+    minHeight: 48,
+    paddingHorizontal: 8,
+  },
+  titles: { flex: 1 },
+  homeTitles: { paddingStart: 16, paddingVertical: 12 },
+});

@@ -1,0 +1,56 @@
+import { useRef, useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { ActionButton } from "../../../components/ActionButton";
+import { Sheet } from "../../../components/Sheet";
+import type { Advice } from "../../../lib";
+import type { ShareOutcome } from "../../../services/shareOutcome";
+import { shareImage, shareText } from "../../../services/sharing";
+import type { Trip } from "../../../state/answer";
+import { notify } from "../../../state/notify";
+import { CARD_RADIUS } from "../../../theme/metrics";
+import { TripCard } from "./TripCard";
+import { useSharedTexts } from "./useSharedTexts";
+
+type Shared = { trip: Trip; advice: Advice };
+
+export function ShareSheet({ open, onClose, ...shared }: Shared & { open: boolean; onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Sheet title={t("share.title")} open={open} onClose={onClose}>
+      <ShareChoices {...shared} />
+    </Sheet>
+  );
+}
+
+function ShareChoices({ trip, advice }: Shared): ReactElement {
+  const { t } = useTranslation();
+  const texts = useSharedTexts(trip, advice);
+  const card = useRef<View>(null);
+  const [busy, setBusy] = useState(false);
+
+  async function send(share: () => Promise<ShareOutcome>): Promise<void> {
+    setBusy(true);
+    const outcome = await share().catch(() => "failed" as const);
+    setBusy(false);
+    if (outcome !== "done") notify(t(`share.${outcome}`));
+  }
+
+  return (
+    <>
+      <ScrollView style={styles.preview} tabIndex={0}>
+        <TripCard ref={card} trip={trip} texts={texts} />
+      </ScrollView>
+      <View style={styles.choices}>
+        <ActionButton icon="text" label={t("share.text")} disabled={busy} onPress={() => void send(() => shareText(texts.whole))} style={styles.choice} />
+        <ActionButton icon="image" label={t("share.image")} disabled={busy} onPress={() => void send(() => shareImage(card.current!))} style={styles.choice} />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: { flexGrow: 0, borderRadius: CARD_RADIUS },
+  choices: { flexDirection: "row", flexWrap: "wrap", gap: 8, marginTop: 4 },
+  choice: { flexGrow: 1, minWidth: "48%" },
+});

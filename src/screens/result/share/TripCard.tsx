@@ -1,0 +1,61 @@
+import { useMemo, type ReactElement, type Ref } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { ApproximateNotice } from "../../../components/ApproximateNotice";
+import { Direction } from "../../../components/Direction";
+import { LightLegend, LIGHTS, LightStrip } from "../../../components/LightStrip";
+import { Words } from "../../../components/Words";
+import { joinIntoRuns } from "../../../lib";
+import type { Trip } from "../../../state/answer";
+import { useTripClock } from "../../../state/wording";
+import { SCREEN_MARGIN } from "../../../theme/metrics";
+import { usePalette } from "../../../theme/palette";
+import type { SharedTexts } from "./useSharedTexts";
+
+/** The card that the rider sees is the one that is captured. */
+export function TripCard({ trip, texts, ref }: { trip: Trip; texts: SharedTexts; ref: Ref<View> }): ReactElement {
+  const { t } = useTranslation();
+  const { ground } = usePalette();
+  const clock = useTripClock(trip.request);
+  const runs = useMemo(() => joinIntoRuns(trip.legs), [trip]);
+  return (
+    // Android can capture only a view that is not optimised away.
+    <View ref={ref} collapsable={false} testID="share-card" style={[styles.card, { backgroundColor: ground }]}>
+      <View>
+        <Words look="lead">{texts.route}</Words>
+        <Words look="small" tone="faintInk">
+          {texts.times}
+        </Words>
+      </View>
+      <View>
+        <Words look="headline" maxFontSizeMultiplier={1.5}>
+          {texts.headline}
+        </Words>
+        {texts.details.map((line, index) => (
+          <Words key={index}>{line}</Words>
+        ))}
+      </View>
+      {trip.approximate && <ApproximateNotice />}
+      <Direction physical>
+        <LightStrip runs={runs} style={styles.strip} />
+        <View style={styles.ends}>
+          <Words look="small">{clock.time(trip.departureMs)}</Words>
+          <Words look="small">{clock.time(trip.arrivalMs)}</Words>
+        </View>
+      </Direction>
+      <LightLegend lights={LIGHTS.filter((light) => runs.some((run) => run.light === light))} />
+      <Words look="small" tone="faintInk">
+        {[...texts.footnotes, t("app.credit")].join(" ")}
+      </Words>
+      <Words look="strong" tone="accent">
+        {t("app.name")}
+      </Words>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: SCREEN_MARGIN, gap: 12 },
+  strip: { height: 20, marginBottom: 4 },
+  ends: { flexDirection: "row", justifyContent: "space-between", gap: 12 },
+});

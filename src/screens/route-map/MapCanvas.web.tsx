@@ -1,0 +1,1 @@
+export { LeafletRouteMap as MapCanvas } from "./LeafletRouteMap";

@@ -1,0 +1,70 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { LightStrip } from "../../components/LightStrip";
+import { LineIcon } from "../../components/LineIcon";
+import { Tap } from "../../components/Tap";
+import { Words } from "../../components/Words";
+import { DOT } from "../../i18n/phrases";
+import { usePhrases } from "../../state/wording";
+import { CARD_PADDING } from "../../theme/metrics";
+import { usePalette } from "../../theme/palette";
+import type { Clock } from "../../time/clock";
+import type { TimelineRow } from "./rows";
+
+type Props = { row: TimelineRow; clock: Clock; onToggle: (key: string) => void };
+
+export function TimelineEntry({ row, clock, onToggle }: Props): ReactElement {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const say = usePhrases();
+  const onCard = [styles.row, { backgroundColor: palette.card }];
+
+  if (row.kind === "leg") {
+    return (
+      <View testID="leg-header" style={[styles.leg, { backgroundColor: palette.card, borderColor: palette.line }]}>
+        <Words look="signpost" tone="faintInk">
+          {t("trip.leg", { number: row.leg.index + 1 })}
+        </Words>
+        <Words look="strong" role="heading">
+          {say.between(row.leg.from, row.leg.to)}
+        </Words>
+      </View>
+    );
+  }
+
+  if (row.kind === "segment") {
+    return (
+      <View testID="segment-row" style={onCard}>
+        <LightStrip upright runs={[row]} style={styles.thinBar} />
+        <Words look="small" style={styles.segment}>
+          {[clock.withSeconds(row.startMs), t(`light.${row.light}`), say.duration((row.endMs - row.startMs) / 1000)].join(DOT)}
+        </Words>
+      </View>
+    );
+  }
+
+  const { light, runs, startMs, endMs } = row.stint;
+  const until = clock.date(startMs) === clock.date(endMs) ? clock.timeOnly(endMs) : clock.time(endMs);
+  return (
+    <Tap testID="stint-row" aria-expanded={row.open} onPress={() => onToggle(row.key)} style={onCard}>
+      <LightStrip upright runs={runs} style={styles.bar} />
+      <View style={styles.texts}>
+        <Words look="strong">{t(`light.${light}`)}</Words>
+        <Words look="small" tone="faintInk">
+          {[t("units.period", { from: clock.time(startMs), to: until }), say.duration((endMs - startMs) / 1000)].join(DOT)}
+        </Words>
+      </View>
+      <LineIcon name={row.open ? "chevronUp" : "chevronDown"} size={18} color={palette.faintInk} />
+    </Tap>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: 12, paddingHorizontal: CARD_PADDING },
+  leg: { paddingHorizontal: CARD_PADDING, paddingTop: 12, paddingBottom: 8, borderTopWidth: 1 },
+  bar: { width: 20, alignSelf: "stretch", marginVertical: 2 },
+  thinBar: { width: 8, alignSelf: "stretch", marginHorizontal: 6, marginVertical: 1 },
+  texts: { flex: 1, paddingVertical: 8 },
+  segment: { paddingVertical: 4 },
+});

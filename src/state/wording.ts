@@ -1,0 +1,24 @@
+import { useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { useLanguage } from "../i18n";
+import { phrasesFor, type Phrases } from "../i18n/phrases";
+import { clockFor, type Clock } from "../time/clock";
+import type { TripRequest } from "../types/trip";
+import { usePreference } from "./preferences";
+
+export function usePhrases(): Phrases {
+  const { t } = useTranslation();
+  const { direction } = useLanguage();
+  return useMemo(() => phrasesFor(t, direction), [t, direction]);
+}
+
+export function useClock(zone: string, departureMs: number): Clock {
+  const { language } = useLanguage();
+  const timeFormat = usePreference("timeFormat");
+  return useMemo(() => clockFor(language, timeFormat, zone, departureMs), [language, timeFormat, zone, departureMs]);
+}
+
+/** A trip's times are all on its origin's clock. */
+export function useTripClock({ origin, departureAt }: TripRequest): Clock {
+  return useClock(origin.timeZone, Date.parse(departureAt));
+}
