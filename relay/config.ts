@@ -1,17 +1,19 @@
-import * as z from "zod";
+import * as v from "valibot";
 import { SetupError } from "./refusal";
 
 /** The community servers' limit. A server on this machine is the operator's own, and gets none. */
 const POLITE_PER_SECOND = 1;
 const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/;
 
-const address = z.url({ protocol: /^https?$/, error: "must be an http or https address" }).optional();
-const rate = z.coerce.number({ error: "must be a number" }).positive().optional();
+const isWebAddress = (text: string): boolean => /^https?:\/\//i.test(text) && URL.canParse(text);
+const address = v.optional(v.pipe(v.string(), v.check(isWebAddress, "must be an http or https address")));
+const numeral = v.pipe(v.string(), v.decimal("must be a number"), v.transform(Number));
+const rate = v.optional(v.pipe(numeral, v.gtValue(0, "must be above 0")));
 
-const environmentSchema = z.object({
-  HOST: z.string().default("127.0.0.1"),
-  PORT: z.coerce.number({ error: "must be a number" }).int().min(0).max(65_535).default(8787),
-  MAP_DIR: z.string().optional(),
+const environmentSchema = v.object({
+  HOST: v.optional(v.string(), "127.0.0.1"),
+  PORT: v.optional(v.pipe(numeral, v.integer(), v.minValue(0), v.maxValue(65_535)), "8787"),
+  MAP_DIR: v.optional(v.string()),
   ROUTER_URL: address,
   ROUTER_RATE: rate,
   GEOCODER_URL: address,
@@ -32,8 +34,8 @@ export type RelayConfig = {
 
 export function readConfig(environment: Record<string, string | undefined>): RelayConfig {
   const set = Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined]);
-  const { data, error } = environmentSchema.safeParse(Object.fromEntries(set));
-  if (error) throw new SetupError(error.issues.map(({ path, message }) => `${path.join()}: ${message}`).join("\n"));
+  const { success, output: data, issues } = v.safeParse(environmentSchema, Object.fromEntries(set), { abortEarly: true });
+  if (!success) throw new SetupError(`${v.getDotPath(issues[0])}: ${issues[0].message}`);
   return {
     host: data.HOST,
     port: data.PORT,

@@ -1,34 +1,39 @@
 import type { HonoRequest } from "hono";
-import * as z from "zod";
+import * as v from "valibot";
 import { findPlaceClash, straightPath } from "../src/lib";
 import { MAX_STOPS, MAX_TEXT_LENGTH, MAX_TRIP_METRES } from "../src/types/limits";
-import { positionSchema } from "../src/types/messages";
+import { positionSchema, type Schema } from "../src/types/messages";
 import { VEHICLES, type Itinerary, type Position } from "../src/types/trip";
 import { Refusal } from "./refusal";
 
-const language = z
-  .string()
-  .regex(/^[a-z]{2,3}([-_][a-z0-9]{2,8}){0,3}$/i, "must be a language code such as en or pt-BR")
-  .transform((code) => code.toLowerCase().split(/[-_]/)[0])
-  .default("en");
+const language = v.optional(
+  v.pipe(
+    v.string(),
+    v.regex(/^[a-z]{2,3}([-_][a-z0-9]{2,8}){0,3}$/i, "must be a language code such as en or pt-BR"),
+    v.transform((code) => code.toLowerCase().split(/[-_]/)[0]),
+  ),
+  "en",
+);
 
-export const suggestRequest = z.object({ text: z.string().trim().min(1).max(MAX_TEXT_LENGTH), language });
-export const reverseRequest = z.object({ ...positionSchema.shape, language });
-export const routeRequest = z.object({
+export const suggestRequest = v.object({
+  text: v.pipe(v.string(), v.trim(), v.nonEmpty("must not be empty"), v.maxLength(MAX_TEXT_LENGTH, `must be ${MAX_TEXT_LENGTH} characters at most`)),
+  language,
+});
+export const reverseRequest = v.object({ ...positionSchema.entries, language });
+export const routeRequest = v.object({
   origin: positionSchema,
-  stops: z.array(positionSchema).max(MAX_STOPS).default([]),
+  stops: v.optional(v.pipe(v.array(positionSchema), v.maxLength(MAX_STOPS, `must be ${MAX_STOPS} at most`)), []),
   destination: positionSchema,
-  vehicle: z.enum(VEHICLES),
+  vehicle: v.picklist(VEHICLES),
 });
 
-export async function readBody<T>(request: HonoRequest, schema: z.ZodType<T>): Promise<T> {
+export async function readBody<T>(request: HonoRequest, schema: Schema<T>): Promise<T> {
   const body: unknown = await request.json().catch(() => {
     throw new Refusal("bad-request", "The body is not JSON.");
   });
-  const { data, error } = schema.safeParse(body);
-  if (!error) return data;
-  const [{ path, message }] = error.issues;
-  throw new Refusal("bad-request", `${path.join(".") || "body"}: ${message}`);
+  const { success, output, issues } = v.safeParse(schema, body, { abortEarly: true });
+  if (!success) throw new Refusal("bad-request", `${v.getDotPath(issues[0]) ?? "body"}: ${issues[0].message}`);
+  return output;
 }
 
 export function refuseTooFar(legs: { distanceM: number }[]): void {

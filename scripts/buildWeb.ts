@@ -18,10 +18,10 @@ for (const file of SOURCES.filter(existsSync).flatMap(filesUnder)) hash.update(f
 const stamp = hash.digest("hex");
 
 if (!existsSync("dist/web/index.html") || !existsSync(STAMP) || readFileSync(STAMP, "utf8") !== stamp) {
-  console.log("Building the web app. This takes about a minute, and only when its sources have changed.");
+  console.log("Building the web app. This takes about half a minute, and only when its sources have changed.");
   execFileSync(process.execPath, [EXPO_CLI, "export", "--platform", "web", "--output-dir", "dist/web"], {
-    stdio: ["ignore", "ignore", "inherit"],
-    env: { ...process.env, ...QUIET_EXPO, EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: "1", EXPO_UNSTABLE_TREE_SHAKING: "1" },
+    stdio: "pipe",
+    env: { ...process.env, ...QUIET_EXPO },
   });
   writeFileSync(STAMP, stamp);
 }

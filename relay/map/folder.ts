@@ -1,6 +1,6 @@
 import { existsSync, readFileSync, renameSync, rmSync, writeFileSync } from "node:fs";
 import { basename, join, resolve } from "node:path";
-import * as z from "zod";
+import * as v from "valibot";
 import { railRouter } from "../rail/router";
 import { SetupError } from "../refusal";
 import type { RailSource } from "../routes/findRoute";
@@ -12,21 +12,21 @@ const MANIFEST = "map.json";
 export const BUILD_PREFIX = "build-";
 export const MAP_FILES = { valhallaConfig: "valhalla.json", tiles: "tiles", tracks: "tracks.json" };
 
-const manifestSchema = z.object({ format: z.literal(1), build: z.string().regex(/^build-\w+$/) });
+const manifestSchema = v.object({ format: v.literal(1), build: v.pipe(v.string(), v.regex(/^build-\w+$/)) });
 
 const readJson = (file: string): ReturnType<typeof JSON.parse> => JSON.parse(readFileSync(file, "utf8"));
 
 function currentBuild(mapDir: string): string | null {
   if (!existsSync(join(mapDir, MANIFEST))) return null;
-  const { data } = manifestSchema.safeParse(readJson(join(mapDir, MANIFEST)));
-  if (!data) throw new SetupError(`${join(mapDir, MANIFEST)} is not a map that this version can read.`);
-  return resolve(mapDir, data.build);
+  const manifest: unknown = readJson(join(mapDir, MANIFEST));
+  if (!v.is(manifestSchema, manifest)) throw new SetupError(`${join(mapDir, MANIFEST)} is not a map that this version can read.`);
+  return resolve(mapDir, manifest.build);
 }
 
 /** Makes a finished build the folder's map, and removes only the build before it. */
 export function publishBuild(mapDir: string, build: string): void {
   const previous = currentBuild(mapDir);
-  const manifest: z.infer<typeof manifestSchema> = { format: 1, build: basename(build) };
+  const manifest: v.InferOutput<typeof manifestSchema> = { format: 1, build: basename(build) };
   writeFileSync(join(build, MANIFEST), JSON.stringify(manifest));
   renameSync(join(build, MANIFEST), join(mapDir, MANIFEST));
   if (previous) rmSync(previous, { recursive: true, force: true });

@@ -1,5 +1,6 @@
-import * as z from "zod";
+import * as v from "valibot";
 import { metresBetween } from "../../src/lib";
+import { positionSchema } from "../../src/types/messages";
 import type { Place } from "../../src/types/trip";
 import type { SourceConfig } from "../config";
 import { connectUpstream } from "../upstream";
@@ -11,10 +12,10 @@ const REVERSE_RADIUS_KM = 10;
 /** A town comes back as a point and as boundaries, whose centres can be this far apart. */
 const DUPLICATE_METRES = 10_000;
 
-const text = z.string().optional();
-const featureSchema = z.object({
-  geometry: z.object({ coordinates: z.tuple([z.number().min(-180).max(180), z.number().min(-90).max(90)]) }),
-  properties: z.object({
+const text = v.optional(v.string());
+const featureSchema = v.object({
+  geometry: v.object({ coordinates: v.tuple([positionSchema.entries.lng, positionSchema.entries.lat]) }),
+  properties: v.object({
     name: text,
     housenumber: text,
     street: text,
@@ -26,7 +27,7 @@ const featureSchema = z.object({
     countrycode: text,
   }),
 });
-const replySchema = z.object({ features: z.array(featureSchema) });
+const replySchema = v.object({ features: v.array(featureSchema) });
 
 export function photonPlaces(config: SourceConfig): PlaceSource {
   const upstream = connectUpstream(config, MAX_REPLY_BYTES);
@@ -34,7 +35,7 @@ export function photonPlaces(config: SourceConfig): PlaceSource {
   async function ask(url: string, params: object, language: string, signal: AbortSignal): Promise<Place[]> {
     // A `lang` parameter that the server lacks is an error; the header falls back to local names.
     const { data } = await upstream({ url, params, headers: { "Accept-Language": language } }, signal);
-    const features = replySchema.parse(data).features.slice(0, 2 * MAX_SUGGESTIONS);
+    const features = v.parse(replySchema, data).features.slice(0, 2 * MAX_SUGGESTIONS);
     return features.flatMap((feature) => toPlace(feature, language) ?? []);
   }
 
@@ -57,7 +58,7 @@ function looksTheSame(a: Place, b: Place): boolean {
   return a.name === b.name && a.area === b.area && metresBetween(a, b) < DUPLICATE_METRES;
 }
 
-function toPlace({ geometry, properties }: z.infer<typeof featureSchema>, language: string): Place | null {
+function toPlace({ geometry, properties }: v.InferOutput<typeof featureSchema>, language: string): Place | null {
   const { housenumber, street, postcode, city, county, state, country, countrycode } = properties;
   const address = street && [street, housenumber].filter(Boolean).join(" ");
   const name = properties.name ?? address ?? city ?? postcode;

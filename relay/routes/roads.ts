@@ -1,6 +1,6 @@
 import type { Actor } from "@valhallajs/valhallajs";
 import PQueue from "p-queue";
-import * as z from "zod";
+import * as v from "valibot";
 import type { Itinerary, PathLeg, Position } from "../../src/types/trip";
 import type { SourceConfig } from "../config";
 import { connectUpstream } from "../upstream";
@@ -12,8 +12,8 @@ const MAX_REPLY_BYTES = 16_000_000;
 const LOCAL_SEARCHES = 2;
 
 // The two forms of "too long", "no road near" and "no way through". Any other error is the router's failure.
-const localRefusal = z.object({ code: z.literal([154, 170, 171, 442]) });
-const remoteRefusal = z.object({ code: z.enum(["DistanceExceeded", "NoRoute", "NoSegment"]) });
+const localRefusal = v.object({ code: v.picklist([154, 170, 171, 442]) });
+const remoteRefusal = v.object({ code: v.picklist(["DistanceExceeded", "NoRoute", "NoSegment"]) });
 
 /** Resolves to `null` where there is no way, and rejects when the router fails. */
 export type RoadSource = (itinerary: Itinerary<Position>, signal: AbortSignal) => Promise<PathLeg[] | null>;
@@ -24,7 +24,7 @@ export function remoteRoads(config: SourceConfig): RoadSource {
   return async (itinerary, signal) => {
     const request = { method: "POST", url: "/route", data: valhallaRequest(itinerary), validateStatus };
     const { data } = await upstream(request, signal);
-    return remoteRefusal.safeParse(data).success ? null : readValhallaReply(data, itinerary);
+    return v.is(remoteRefusal, data) ? null : readValhallaReply(data, itinerary);
   };
 }
 
@@ -34,7 +34,7 @@ export function localRoads(actor: Actor): RoadSource {
     try {
       return readValhallaReply(await queue.add(() => actor.route(valhallaRequest(itinerary)), { signal }), itinerary);
     } catch (error) {
-      if (localRefusal.safeParse(error).success) return null;
+      if (v.is(localRefusal, error)) return null;
       throw error;
     }
   };

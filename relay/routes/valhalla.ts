@@ -1,7 +1,7 @@
 import { decode } from "@googlemaps/polyline-codec";
-import * as z from "zod";
+import * as v from "valibot";
 import { placesInOrder } from "../../src/lib";
-import { pathLegSchema } from "../../src/types/messages";
+import { numberWithin, pathLegSchema } from "../../src/types/messages";
 import type { Itinerary, PathLeg, Position, Vehicle } from "../../src/types/trip";
 import { coveredRanges, MAX_SNAP_METRES, roundToMillis } from "./legs";
 
@@ -25,23 +25,23 @@ export function valhallaRequest(itinerary: Itinerary<Position>): object {
   };
 }
 
-const seconds = z.number().min(0);
-const intersectionSchema = z.object({
-  geometry_index: z.number().int().min(0),
-  turn_duration: seconds.default(0),
-  classes: z.array(z.string()).default([]),
+const seconds = numberWithin(0, Number.MAX_VALUE);
+const intersectionSchema = v.object({
+  geometry_index: v.pipe(v.number(), v.integer(), v.minValue(0)),
+  turn_duration: v.optional(seconds, 0),
+  classes: v.optional(v.array(v.string()), []),
 });
-const legSchema = z.object({
+const legSchema = v.object({
   duration: seconds,
-  distance: z.number().min(0),
-  annotation: z.object({ duration: z.array(seconds) }),
-  steps: z.array(z.object({ intersections: z.array(intersectionSchema) })),
+  distance: v.number(),
+  annotation: v.object({ duration: v.array(seconds) }),
+  steps: v.array(v.object({ intersections: v.array(intersectionSchema) })),
 });
-const replySchema = z.object({ routes: z.array(z.object({ geometry: z.string(), legs: z.array(legSchema) })).max(1) });
+const replySchema = v.object({ routes: v.array(v.object({ geometry: v.string(), legs: v.array(legSchema) })) });
 
 /** The legs of a reply in OSRM's format, or `null` if it holds no way. Throws on anything else. */
 export function readValhallaReply(reply: unknown, itinerary: Itinerary<Position>): PathLeg[] | null {
-  const [route] = replySchema.parse(reply).routes;
+  const [route] = v.parse(replySchema, reply).routes;
   // Two places that snap to one point give a leg of no length.
   if (!route || route.legs.some((leg) => leg.distance === 0)) return null;
 
@@ -51,7 +51,7 @@ export function readValhallaReply(reply: unknown, itinerary: Itinerary<Position>
     const last = first + leg.annotation.duration.length;
     const legPoints = points.slice(first, last + 1);
     first = last;
-    return pathLegSchema.parse(toLeg(leg, legPoints));
+    return v.parse(pathLegSchema, toLeg(leg, legPoints));
   });
   if (first !== points.length - 1 || legs.length !== itinerary.stops.length + 1) {
     throw new RangeError("The route's shape does not match its legs.");
@@ -59,7 +59,7 @@ export function readValhallaReply(reply: unknown, itinerary: Itinerary<Position>
   return legs;
 }
 
-function toLeg({ duration, distance, annotation, steps }: z.infer<typeof legSchema>, points: Position[]): PathLeg {
+function toLeg({ duration, distance, annotation, steps }: v.InferOutput<typeof legSchema>, points: Position[]): PathLeg {
   const times = [...annotation.duration];
   const covered = times.map(() => false);
   const intersections = steps.flatMap((step) => step.intersections);

@@ -22,6 +22,8 @@ void i18n.use(initReactI18next).init({
   interpolation: { escapeValue: false },
 });
 
+const englishLocale = `en-${getLocales().find(({ languageCode }) => languageCode === "en")?.regionCode ?? "GB"}`;
+
 let latestChoice: Language = "en";
 
 /** Switches every screen to a language code, or to the device's language for any other value. */
@@ -32,6 +34,11 @@ export async function speak(choice: string): Promise<void> {
     i18n.addResourceBundle(language, "translation", (await LANGUAGES[language].load()).default);
   }
   if (latestChoice === language) await i18n.changeLanguage(language);
+}
+
+/** English dates follow the device's region, because "6 Jan" and "Jan 6" divide its speakers. */
+export function dateLocaleOf(language: Language): string {
+  return language === "en" ? englishLocale : language;
 }
 
 export function useLanguage(): { language: Language; direction: "ltr" | "rtl"; joined: boolean } {

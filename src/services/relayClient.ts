@@ -1,6 +1,6 @@
 import { create, isAxiosError } from "axios";
-import type * as z from "zod/mini";
-import { failureSchema, reverseReplySchema, routePathSchema, suggestReplySchema } from "../types/messages";
+import * as v from "valibot";
+import { failureSchema, reverseReplySchema, routePathSchema, suggestReplySchema, type Schema } from "../types/messages";
 import type { Position } from "../types/trip";
 import type { PlaceRouteService, Problem, Reply } from "./placeRouteService";
 
@@ -16,9 +16,9 @@ const positionOf = ({ lat, lng }: Position): Position => ({ lat, lng });
 export function relayClientAt(address: string, timeout: number = CALL_TIMEOUT_MS): RelayClient {
   const http = create({ baseURL: `${address}/api`, timeout, transitional: { clarifyTimeoutError: true } });
 
-  async function call<T>(path: string, body: object, schema: z.ZodMiniType<T>, signal?: AbortSignal): Promise<Reply<T>> {
+  async function call<T>(path: string, body: object, schema: Schema<T>, signal?: AbortSignal): Promise<Reply<T>> {
     try {
-      return { data: schema.parse((await http.post(path, body, { signal })).data) };
+      return { data: v.parse(schema, (await http.post(path, body, { signal })).data) };
     } catch (error) {
       return { problem: problemOf(error) };
     }
@@ -50,6 +50,6 @@ export function relayClientAt(address: string, timeout: number = CALL_TIMEOUT_MS
 function problemOf(error: unknown): Problem {
   if (!isAxiosError(error)) return "unavailable";
   if (!error.response) return error.code === "ETIMEDOUT" ? "timeout" : "offline";
-  const failure = failureSchema.safeParse(error.response.data).data;
-  return failure?.reason ?? failure?.error ?? "unavailable";
+  const failure = v.safeParse(failureSchema, error.response.data);
+  return failure.success ? (failure.output.reason ?? failure.output.error) : "unavailable";
 }

@@ -1,6 +1,6 @@
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { useLanguage } from "../i18n";
+import { dateLocaleOf, useLanguage } from "../i18n";
 import { phrasesFor, type Phrases } from "../i18n/phrases";
 import { clockFor, type Clock } from "../time/clock";
 import type { TripRequest } from "../types/trip";
@@ -15,7 +15,7 @@ export function usePhrases(): Phrases {
 export function useClock(zone: string, departureMs: number): Clock {
   const { language } = useLanguage();
   const timeFormat = usePreference("timeFormat");
-  return useMemo(() => clockFor(language, timeFormat, zone, departureMs), [language, timeFormat, zone, departureMs]);
+  return useMemo(() => clockFor(dateLocaleOf(language), timeFormat, zone, departureMs), [language, timeFormat, zone, departureMs]);
 }
 
 /** A trip's times are all on its origin's clock. */

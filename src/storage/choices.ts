@@ -1,16 +1,16 @@
-import * as z from "zod/mini";
+import * as v from "valibot";
+import type { Schema } from "../types/messages";
 import type { Settings } from "../types/trip";
 import { encodeRecord, readRecord, writeRecord } from "./records";
 
-const orUnset = <T extends z.ZodMiniType>(schema: T): z.ZodMiniCatch<z.ZodMiniOptional<T>> =>
-  z.catch(z.optional(schema), undefined);
+const orUnset = <T>(schema: Schema<T>): Schema<T | undefined> => v.fallback(v.optional(schema), undefined);
 
 /** Only what the rider chose is stored, so the rest follows the device. A bad value costs only itself. */
-const choicesSchema = z.object({
-  language: orUnset(z.string()),
-  trafficSide: orUnset(z.enum(["auto", "left", "right"])),
-  timeFormat: orUnset(z.enum(["h12", "h24"])),
-});
+const choicesSchema = v.partial(v.object({
+  language: orUnset(v.string()),
+  trafficSide: orUnset(v.picklist(["auto", "left", "right"])),
+  timeFormat: orUnset(v.picklist(["h12", "h24"])),
+}));
 
 export async function loadChoices(): Promise<Partial<Settings>> {
   const reading = await readRecord("settings", choicesSchema);

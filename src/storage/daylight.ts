@@ -1,11 +1,11 @@
-import * as z from "zod/mini";
+import * as v from "valibot";
 import { encodeRecord, readRecord, writeRecord } from "./records";
 
-const event = z.nullable(z.iso.datetime());
-const daysSchema = z.array(z.object({ key: z.string(), sunrise: event, sunset: event }));
+const event = v.nullable(v.pipe(v.string(), v.isoTimestamp()));
+const daysSchema = v.array(v.object({ key: v.string(), sunrise: event, sunset: event }));
 
 /** `key` is the latitude and longitude to one decimal, and the local date. */
-export type DaylightCache = z.infer<typeof daysSchema>[number];
+export type DaylightCache = v.InferOutput<typeof daysSchema>[number];
 
 export async function loadDaylight(): Promise<DaylightCache[]> {
   const reading = await readRecord("daylight", daysSchema);

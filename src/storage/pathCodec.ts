@@ -1,26 +1,26 @@
 import { decode, encode } from "@googlemaps/polyline-codec";
-import * as z from "zod/mini";
-import { routePathSchema } from "../types/messages";
+import * as v from "valibot";
+import { routePathSchema, type Schema } from "../types/messages";
 import type { RoutePath } from "../types/trip";
 
 // The relay's own precision, so that a cached path gives exactly the answer that it first gave.
 const POSITION_DECIMALS = 6;
 const TIME_DECIMALS = 3;
 
-const packedPathSchema = z.object({
-  approximate: z.boolean(),
-  legs: z.array(
-    z.object({
-      shape: z.string(),
+const packedPathSchema = v.object({
+  approximate: v.boolean(),
+  legs: v.array(
+    v.object({
+      shape: v.string(),
       /** The piece times, two to a point of a polyline. */
-      times: z.optional(z.string()),
-      durationSec: z.number(),
-      distanceM: z.number(),
-      tunnels: z.optional(z.array(z.tuple([z.number(), z.number()]))),
+      times: v.optional(v.string()),
+      durationSec: v.number(),
+      distanceM: v.number(),
+      tunnels: v.optional(v.array(v.tuple([v.number(), v.number()]))),
     }),
   ),
 });
-type PackedPath = z.infer<typeof packedPathSchema>;
+type PackedPath = v.InferOutput<typeof packedPathSchema>;
 
 const inPairs = (times: number[]): number[][] => times.flatMap((time, i) => (i % 2 ? [] : [[time, times[i + 1] ?? time]]));
 
@@ -36,7 +36,7 @@ export function packPath({ approximate, legs }: RoutePath): PackedPath {
 }
 
 function unpackPath({ approximate, legs }: PackedPath): RoutePath {
-  return routePathSchema.parse({
+  return v.parse(routePathSchema, {
     approximate,
     legs: legs.map(({ shape, times, ...rest }) => {
       const points = decode(shape, POSITION_DECIMALS).map(([lat, lng]) => ({ lat, lng }));
@@ -46,4 +46,4 @@ function unpackPath({ approximate, legs }: PackedPath): RoutePath {
   });
 }
 
-export const storedPathSchema: z.ZodMiniType<RoutePath> = z.pipe(packedPathSchema, z.transform(unpackPath));
+export const storedPathSchema: Schema<RoutePath> = v.pipe(packedPathSchema, v.transform(unpackPath));

@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import * as z from "zod/mini";
+import * as v from "valibot";
+import type { Schema } from "../types/messages";
 
 const PREFIX = "sun-shade/";
 
@@ -10,17 +11,17 @@ export type Migration = (data: unknown, key: RecordKey) => unknown;
 const MIGRATIONS: Migration[] = [];
 const FORMAT = MIGRATIONS.length + 1;
 
-const envelopeSchema = z.object({ format: z.int().check(z.gte(1)), data: z.optional(z.unknown()) });
+const envelopeSchema = v.object({ format: v.pipe(v.number(), v.integer(), v.minValue(1)), data: v.optional(v.unknown()) });
 
 /** "unreadable" is the device's failure, which may pass; "damaged" is the record's own. */
 export type Reading<T> = { status: "ok"; data: T } | { status: "missing" | "damaged" | "newer" | "unreadable" };
 
-export function decodeRecord<T>(key: RecordKey, text: string, schema: z.ZodMiniType<T>, migrations = MIGRATIONS): Reading<T> {
+export function decodeRecord<T>(key: RecordKey, text: string, schema: Schema<T>, migrations = MIGRATIONS): Reading<T> {
   try {
-    const { format, data } = envelopeSchema.parse(JSON.parse(text));
+    const { format, data } = v.parse(envelopeSchema, JSON.parse(text));
     if (format > migrations.length + 1) return { status: "newer" };
     const current = migrations.slice(format - 1).reduce((old, migrate) => migrate(old, key), data);
-    return { status: "ok", data: schema.parse(current) };
+    return { status: "ok", data: v.parse(schema, current) };
   } catch {
     return { status: "damaged" };
   }
@@ -31,7 +32,7 @@ export function encodeRecord(data: unknown): string {
 }
 
 /** One key a call, because on Android one oversized row fails a whole batch. */
-export async function readRecord<T>(key: RecordKey, schema: z.ZodMiniType<T>): Promise<Reading<T> & { size: number }> {
+export async function readRecord<T>(key: RecordKey, schema: Schema<T>): Promise<Reading<T> & { size: number }> {
   try {
     const text = await AsyncStorage.getItem(PREFIX + key);
     return text === null ? { status: "missing", size: 0 } : { ...decodeRecord(key, text, schema), size: text.length };
@@ -42,7 +43,7 @@ export async function readRecord<T>(key: RecordKey, schema: z.ZodMiniType<T>): P
 
 /** Leaves a newer version's record as it is, and resolves to `false` then. */
 export async function writeRecord(key: RecordKey, text: string): Promise<boolean> {
-  if ((await readRecord(key, z.unknown())).status === "newer") return false;
+  if ((await readRecord(key, v.unknown())).status === "newer") return false;
   await AsyncStorage.setItem(PREFIX + key, text);
   return true;
 }

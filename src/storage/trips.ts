@@ -1,7 +1,7 @@
-import * as z from "zod/mini";
+import * as v from "valibot";
 import { isKnownZone } from "../time/zones";
 import { MAX_STOPS } from "../types/limits";
-import { placeSchema } from "../types/messages";
+import { placeSchema, type Schema } from "../types/messages";
 import { VEHICLES, type RecentSearch, type RoutePath } from "../types/trip";
 import { packPath, storedPathSchema } from "./pathCodec";
 import { encodeRecord, listRecords, readRecord, removeRecords, writeRecord, type RecordKey } from "./records";
@@ -10,20 +10,20 @@ import { encodeRecord, listRecords, readRecord, removeRecords, writeRecord, type
 const PATHS_BUDGET_BYTES = 3_800_000;
 const MAX_PATH_BYTES = 1_800_000;
 
-const instant = z.string().check(z.refine((text) => !Number.isNaN(Date.parse(text))));
-const place = placeSchema.check(z.refine(({ timeZone }) => isKnownZone(timeZone)));
-const recentSchema: z.ZodMiniType<RecentSearch> = z.object({
-  id: z.string(),
-  request: z.object({
-    id: z.string(),
+const instant = v.pipe(v.string(), v.check((text) => !Number.isNaN(Date.parse(text))));
+const place = v.pipe(placeSchema, v.check(({ timeZone }) => isKnownZone(timeZone)));
+const recentSchema: Schema<RecentSearch> = v.object({
+  id: v.string(),
+  request: v.object({
+    id: v.string(),
     origin: place,
-    stops: z.array(place).check(z.maxLength(MAX_STOPS)),
+    stops: v.pipe(v.array(place), v.maxLength(MAX_STOPS)),
     destination: place,
     departureAt: instant,
-    vehicle: z.enum(VEHICLES),
+    vehicle: v.picklist(VEHICLES),
   }),
   usedAt: instant,
-  useCount: z.int().check(z.gte(1)),
+  useCount: v.pipe(v.number(), v.integer(), v.minValue(1)),
 });
 
 const pathKeyOf = (recentKey: RecordKey): RecordKey => recentKey.replace("recent/", "path/") as RecordKey;
@@ -60,7 +60,7 @@ export async function savePath(newestFirst: RecentSearch[], path: RoutePath): Pr
   const dropped: RecordKey[] = [];
   let bytes = text.length;
   for (const other of [...unlisted, ...otherKeys]) {
-    const { status, size } = await readRecord(other, z.unknown());
+    const { status, size } = await readRecord(other, v.unknown());
     const untouchable = status === "newer" || (owned.has(other) && unlisted.includes(other));
     if (untouchable || (owned.has(other) && bytes + size <= PATHS_BUDGET_BYTES)) bytes += size;
     else dropped.push(other);

@@ -16,7 +16,7 @@ export type Clock = {
 };
 
 /** Writes a trip's times, all in one zone. */
-export function clockFor(language: string, timeFormat: Settings["timeFormat"], zone: string, departureMs: number): Clock {
+export function clockFor(locale: string, timeFormat: Settings["timeFormat"], zone: string, departureMs: number): Clock {
   const time: Intl.DateTimeFormatOptions =
     timeFormat === "h12"
       ? { hour: "numeric", minute: "2-digit", hourCycle: "h12" }
@@ -24,7 +24,7 @@ export function clockFor(language: string, timeFormat: Settings["timeFormat"], z
   const writer =
     (options: Intl.DateTimeFormatOptions) =>
     (utcMs: number): string =>
-      dateFormat(language, zone, options).format(utcMs);
+      dateFormat(locale, zone, options).format(utcMs);
 
   const { fromMs, toMs } = localDay(departureMs, zone);
   const isOtherDay = (utcMs: number): boolean => utcMs < fromMs || utcMs >= toMs;

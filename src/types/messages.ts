@@ -1,6 +1,6 @@
-import * as z from "zod/mini";
+import * as v from "valibot";
 import { MAX_LEG_SECONDS, MAX_ROUTE_POINTS, MAX_STOPS } from "./limits";
-import type { Place, RoutePath } from "./trip";
+import type { Position } from "./trip";
 
 export const RELAY_ERRORS = ["bad-request", "no-route", "timeout", "unavailable"] as const;
 export type RelayError = (typeof RELAY_ERRORS)[number];
@@ -9,38 +9,49 @@ export type RelayError = (typeof RELAY_ERRORS)[number];
 export const REFUSAL_REASONS = ["too-far", "same-place", "off-globe"] as const;
 export type RefusalReason = (typeof REFUSAL_REASONS)[number];
 
+export type Schema<Output> = v.GenericSchema<unknown, Output>;
+
 /** `message` names the cause in English, for people who call the relay themselves. */
-export const failureSchema = z.object({
-  error: z.enum(RELAY_ERRORS),
-  message: z.optional(z.string()),
-  reason: z.optional(z.enum(REFUSAL_REASONS)),
+export const failureSchema = v.object({
+  error: v.picklist(RELAY_ERRORS),
+  message: v.optional(v.string()),
+  reason: v.optional(v.picklist(REFUSAL_REASONS)),
 });
-export type RelayFailure = z.infer<typeof failureSchema>;
+export type RelayFailure = v.InferOutput<typeof failureSchema>;
 
-const between = (min: number, max: number): z.ZodMiniNumber<number> => z.number().check(z.gte(min), z.lte(max));
+export const numberWithin = (min: number, max: number): Schema<number> => v.pipe(v.number(), v.minValue(min), v.maxValue(max));
 
-export const positionSchema = z.object({ lat: between(-90, 90), lng: between(-180, 180) });
+export const positionSchema = v.object({ lat: numberWithin(-90, 90), lng: numberWithin(-180, 180) });
 
-export const placeSchema: z.ZodMiniType<Place> = z.extend(positionSchema, {
-  id: z.string(),
-  name: z.string(),
-  area: z.optional(z.string()),
-  countryCode: z.nullable(z.string()),
-  timeZone: z.string(),
-});
-
-export const pathLegSchema = z.object({
-  points: z.array(positionSchema).check(z.minLength(2), z.maxLength(MAX_ROUTE_POINTS)),
-  durationSec: between(0, MAX_LEG_SECONDS),
-  distanceM: z.number().check(z.gte(0)),
-  pieceDurationsSec: z.optional(z.array(between(0, MAX_LEG_SECONDS))),
-  tunnels: z.optional(z.array(z.tuple([between(0, MAX_ROUTE_POINTS), between(0, MAX_ROUTE_POINTS)]))),
+export const placeSchema = v.object({
+  ...positionSchema.entries,
+  id: v.string(),
+  name: v.string(),
+  area: v.optional(v.string()),
+  countryCode: v.nullable(v.string()),
+  timeZone: v.string(),
 });
 
-export const routePathSchema: z.ZodMiniType<RoutePath> = z.object({
-  approximate: z.boolean(),
-  legs: z.array(pathLegSchema).check(z.maxLength(MAX_STOPS + 1)),
+// A route's long lists get one check each, as a schema would copy each of up to 100,000 points.
+const isWithin = (value: unknown, min: number, max: number): boolean => typeof value === "number" && value >= min && value <= max;
+const pointsSchema = v.custom<Position[]>(
+  (list) => Array.isArray(list) && list.length >= 2 && list.every((each) => isWithin(each?.lat, -90, 90) && isWithin(each.lng, -180, 180)),
+);
+const timesSchema = v.custom<number[]>((list) => Array.isArray(list) && list.every((each) => isWithin(each, 0, MAX_LEG_SECONDS)));
+const pointIndex = numberWithin(0, MAX_ROUTE_POINTS);
+
+export const pathLegSchema = v.object({
+  points: pointsSchema,
+  durationSec: numberWithin(0, MAX_LEG_SECONDS),
+  distanceM: numberWithin(0, Number.MAX_VALUE),
+  pieceDurationsSec: v.optional(timesSchema),
+  tunnels: v.optional(v.array(v.tuple([pointIndex, pointIndex]))),
 });
 
-export const suggestReplySchema = z.object({ places: z.array(placeSchema) });
-export const reverseReplySchema = z.object({ place: placeSchema });
+export const routePathSchema = v.object({
+  approximate: v.boolean(),
+  legs: v.pipe(v.array(pathLegSchema), v.maxLength(MAX_STOPS + 1)),
+});
+
+export const suggestReplySchema = v.object({ places: v.array(placeSchema) });
+export const reverseReplySchema = v.object({ place: placeSchema });

@@ -1,0 +1,66 @@
+import { test as base, expect } from "@playwright/test";
+import { serve } from "../testing/processes";
+
+export { expect };
+
+/** What a rider does, in the words on the screen. Screens under the top one stay in the page, hidden. */
+export function riderOn(page) {
+  const visible = (locator) => locator.filter({ visible: true });
+  const rider = {
+    text: (text) => visible(page.getByText(text, { exact: true })),
+    button: (name) => page.getByRole("button", { name, exact: true }),
+    part: (testId) => visible(page.getByTestId(testId)),
+    field: (label) => visible(page.getByLabel(label, { exact: true })),
+    tap: (name) => rider.button(name).click(),
+
+    async search(opener, text) {
+      await rider.tap(opener);
+      await rider.field("Search for a place").fill(text);
+    },
+    async pick(opener, text) {
+      await rider.search(opener, text);
+      await expect(rider.text("Recent places")).toBeHidden();
+      await rider.part("places").getByRole("button").first().click();
+      await expect(page.getByRole("dialog")).toHaveCount(0);
+    },
+    async setTime(wallClock, label = "Departure") {
+      await rider.field(label).fill(wallClock);
+      await rider.field(label).blur();
+    },
+    async fill({ from = "Kochi", to = "Thrissur", stops = [], at = "2027-03-20T08:00", vehicle = "bus" } = {}) {
+      await rider.pick(/^From,/, from);
+      await rider.pick(/^To,/, to);
+      for (const stop of stops) await rider.pick("Add a stop", stop);
+      await rider.field("Vehicle").selectOption(vehicle);
+      await rider.setTime(at);
+    },
+    async plan(trip) {
+      await rider.fill(trip);
+      await rider.tap("Analyse");
+      await expect(rider.part("headline")).toBeVisible();
+    },
+    /** Answers route requests with this path, in place of the relay. */
+    followPath: (path) => page.route("**/api/route", (route) => route.fulfill({ json: path })),
+  };
+  return rider;
+}
+
+export const test = base.extend({
+  relay: [
+    async ({ browserName: _ }, provide) => {
+      const served = await serve();
+      await provide(served);
+      await served.stop();
+    },
+    { scope: "worker" },
+  ],
+  rider: async ({ page, relay }, provide) => {
+    const errors = [];
+    page.on("pageerror", (error) => errors.push(error.message));
+    // Before every date that the tests type, whenever they are run.
+    await page.clock.install({ time: new Date("2027-01-06T04:32:00Z") });
+    await page.goto(relay.url);
+    await provide(riderOn(page));
+    expect(errors).toEqual([]);
+  },
+});
