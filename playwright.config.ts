@@ -2,7 +2,7 @@ import { defineConfig } from "@playwright/test";
 import { existsSync } from "node:fs";
 import { delimiter, join } from "node:path";
 
-const onPath = (process.env.PATH ?? "").split(delimiter).map((folder) => join(folder, "chromium"));
+const onPath = (process.env.PATH ?? "").split(delimiter).map((folder: string) => join(folder, "chromium"));
 
 export default defineConfig({
   timeout: 90_000,

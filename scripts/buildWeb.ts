@@ -5,7 +5,16 @@ import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from "
 import { join } from "node:path";
 import { EXPO_CLI, QUIET_EXPO } from "./expo";
 
-const SOURCES = ["App.tsx", "index.ts", "app.config.ts", "babel.config.js", "package-lock.json", "assets", "scripts", "src"];
+const SOURCES = [
+  "App.tsx",
+  "index.ts",
+  "app.config.ts",
+  "babel.config.js",
+  "package-lock.json",
+  "assets",
+  "scripts",
+  "src",
+];
 const STAMP = "dist/web.stamp";
 
 function filesUnder(path: string): string[] {

@@ -7,7 +7,15 @@ import { join } from "node:path";
 export const ROOT = join(__dirname, "..");
 const TSX = join(ROOT, "node_modules/tsx/dist/loader.mjs");
 export const CLI = [process.execPath, "--import", TSX, join(ROOT, "relay/cli.ts")];
-const UNSET = { HOST: "", PORT: "0", MAP_DIR: "", ROUTER_URL: "", ROUTER_RATE: "", GEOCODER_URL: "", GEOCODER_RATE: "" };
+const UNSET = {
+  HOST: "",
+  PORT: "0",
+  MAP_DIR: "",
+  ROUTER_URL: "",
+  ROUTER_RATE: "",
+  GEOCODER_URL: "",
+  GEOCODER_RATE: "",
+};
 
 export const scratchFolder = (): string => mkdtempSync(join(tmpdir(), "sun-shade-test-"));
 
@@ -52,7 +60,10 @@ export async function serveMap(extract: string): Promise<Served> {
   return { ...served, stop: () => served.stop().then(() => rmSync(mapDir, { recursive: true })) };
 }
 
-export async function post(url: string, body: unknown): Promise<{ status: number; body: ReturnType<typeof JSON.parse> }> {
+export async function post(
+  url: string,
+  body: unknown,
+): Promise<{ status: number; body: ReturnType<typeof JSON.parse> }> {
   const reply = await fetch(url, { method: "POST", body: typeof body === "string" ? body : JSON.stringify(body) });
   return { status: reply.status, body: await reply.json() };
 }

@@ -17,7 +17,13 @@ type Props<Value> = {
 };
 
 /** The platform's picker, styled as a field. The value is our own text, which wraps where a picker's would clip. */
-export function ChoiceField<Value extends string | number>({ label, icon, value, options, onChange }: Props<Value>): ReactElement {
+export function ChoiceField<Value extends string | number>({
+  label,
+  icon,
+  value,
+  options,
+  onChange,
+}: Props<Value>): ReactElement {
   const palette = usePalette();
   const [wheelOpen, setWheelOpen] = useState(false);
   const [focused, setFocused] = useState(false);
@@ -54,7 +60,12 @@ export function ChoiceField<Value extends string | number>({ label, icon, value,
     <View>
       <FieldFrame label={label} icon={icon} focused={focused}>
         {isWheel ? (
-          <Tap aria-label={`${label}, ${current}`} aria-expanded={wheelOpen} onPress={() => setWheelOpen(!wheelOpen)} style={styles.opener}>
+          <Tap
+            aria-label={`${label}, ${current}`}
+            aria-expanded={wheelOpen}
+            onPress={() => setWheelOpen(!wheelOpen)}
+            style={styles.opener}
+          >
             {shown}
           </Tap>
         ) : (

@@ -25,7 +25,13 @@ export function LightStrip({ runs, upright, style }: StripProps): ReactElement {
   }
   return (
     <View aria-hidden style={[styles.strip, style]}>
-      <Svg style={StyleSheet.absoluteFill} width="100%" height="100%" viewBox={`0 0 ${LENGTH} ${LENGTH}`} preserveAspectRatio="none">
+      <Svg
+        style={StyleSheet.absoluteFill}
+        width="100%"
+        height="100%"
+        viewBox={`0 0 ${LENGTH} ${LENGTH}`}
+        preserveAspectRatio="none"
+      >
         {[...paths].map(([light, d]) => (
           <Path key={light} d={d} fill={palette.light[light]} />
         ))}

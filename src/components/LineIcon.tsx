@@ -3,12 +3,14 @@ import { View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import { usePalette } from "../theme/palette";
 
-const ring = (x: number, y: number, r: number): string => `M${x - r} ${y}a${r} ${r} 0 1 0 ${2 * r} 0a${r} ${r} 0 1 0 ${-2 * r} 0`;
+const ring = (x: number, y: number, r: number): string =>
+  `M${x - r} ${y}a${r} ${r} 0 1 0 ${2 * r} 0a${r} ${r} 0 1 0 ${-2 * r} 0`;
 
 /** Strokes on a grid of 24. */
 export const ICON_PATHS = {
   bus: "M7 3h10a2 2 0 0 1 2 2v13H5V5a2 2 0 0 1 2-2M5 7h14M5 12h14M8 15h.5M15.5 15h.5M7.5 18v2.5M16.5 18v2.5M2.5 8v2.5M21.5 8v2.5",
-  train: "M9 3h6a4 4 0 0 1 4 4v7a3 3 0 0 1-3 3H8a3 3 0 0 1-3-3V7a4 4 0 0 1 4-4M5 10.5h14M12 3v7.5M8.5 14h.5M15 14h.5M9 17l-3 4M15 17l3 4",
+  train:
+    "M9 3h6a4 4 0 0 1 4 4v7a3 3 0 0 1-3 3H8a3 3 0 0 1-3-3V7a4 4 0 0 1 4-4M5 10.5h14M12 3v7.5M8.5 14h.5M15 14h.5M9 17l-3 4M15 17l3 4",
   car: "M4 11l2-5a2 2 0 0 1 2-1h8a2 2 0 0 1 2 1l2 5M4 11h16a1 1 0 0 1 1 1v5H3v-5a1 1 0 0 1 1-1M6.5 14h1M16.5 14h1M6 17v2.5M18 17v2.5",
   auto: `M4.5 17H3V8a3 3 0 0 1 3-3h10l4 7v2.5M9 17h8M3 12h7v5M10 5v7M15.5 5v7H20${ring(6.75, 17.5, 2.25)}${ring(19.5, 17.5, 2.25)}`,
   flag: "M6 21V4h12l-2.5 4L18 12H6",
@@ -52,7 +54,14 @@ export function LineIcon({ name, size = 22, color }: Props): ReactElement {
   return (
     <View aria-hidden>
       <Svg width={size} height={size} viewBox="0 0 24 24">
-        <Path d={ICON_PATHS[name]} fill="none" stroke={color ?? accent} strokeWidth={1.8} strokeLinecap="round" strokeLinejoin="round" />
+        <Path
+          d={ICON_PATHS[name]}
+          fill="none"
+          stroke={color ?? accent}
+          strokeWidth={1.8}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        />
       </Svg>
     </View>
   );

@@ -32,7 +32,13 @@ export function Panel({ label, action, children, style, testID }: Props): ReactE
 }
 
 const styles = StyleSheet.create({
-  labelLine: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "space-between", paddingHorizontal: 4 },
+  labelLine: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    paddingHorizontal: 4,
+  },
   labelAlone: { marginBottom: 8 },
   card: { borderRadius: CARD_RADIUS, padding: CARD_PADDING, gap: 12 },
 });

@@ -6,7 +6,15 @@ import { LineIcon, type IconName } from "./LineIcon";
 import { Words } from "./Words";
 
 /** An icon with a line or two beside it. */
-export function Remark({ icon, color, children }: { icon: IconName; color?: string; children: ReactNode }): ReactElement {
+export function Remark({
+  icon,
+  color,
+  children,
+}: {
+  icon: IconName;
+  color?: string;
+  children: ReactNode;
+}): ReactElement {
   return (
     <View style={styles.row}>
       <LineIcon name={icon} size={20} color={color} />

@@ -45,7 +45,13 @@ export function WallClockInput({ label, utcMs, zone, onChange }: WallClockProps)
           setTyping(target.value);
           if (target.validity.valid) onChange(target.value);
         }}
-        style={{ ...OVER_THE_FIELD, color: ink, background: well, colorScheme: isDark ? "dark" : "light", opacity: typing === null ? 0 : 1 }}
+        style={{
+          ...OVER_THE_FIELD,
+          color: ink,
+          background: well,
+          colorScheme: isDark ? "dark" : "light",
+          opacity: typing === null ? 0 : 1,
+        }}
       />
     </FieldFrame>
   );

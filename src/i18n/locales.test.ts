@@ -27,7 +27,9 @@ const SIDE_WORDS = {
 };
 
 const flatten = (tree, prefix = "") =>
-  Object.entries(tree).flatMap(([key, value]) => (typeof value === "string" ? [[prefix + key, value]] : flatten(value, `${prefix}${key}.`)));
+  Object.entries(tree).flatMap(([key, value]) =>
+    typeof value === "string" ? [[prefix + key, value]] : flatten(value, `${prefix}${key}.`),
+  );
 const placeholders = (text) => (text.match(/{{.*?}}/g) ?? []).sort();
 const PLURAL = /_(zero|one|two|few|many|other)$/;
 const english = Object.fromEntries(flatten(en));
@@ -43,7 +45,9 @@ describe.each(LANGUAGE_CODES)("[%s]", (code) => {
 
   test("has every key, and every plural form of the language", () => {
     const forms = new Intl.PluralRules(code).resolvedOptions().pluralCategories;
-    const wanted = Object.keys(english).flatMap((key) => (PLURAL.test(key) ? forms.map((form) => key.replace(PLURAL, `_${form}`)) : key));
+    const wanted = Object.keys(english).flatMap((key) =>
+      PLURAL.test(key) ? forms.map((form) => key.replace(PLURAL, `_${form}`)) : key,
+    );
     expect(texts.map(([key]) => key).sort()).toEqual([...new Set(wanted)].sort());
   });
 
@@ -67,7 +71,8 @@ describe.each(LANGUAGE_CODES)("[%s]", (code) => {
   });
 
   test("leaves no sentence empty or in English, and never exclaims", () => {
-    const untranslated = (key, text) => code !== "en" && text === english[key] && text.replace(/{{.*?}}/g, "").length > 16;
+    const untranslated = (key, text) =>
+      code !== "en" && text === english[key] && text.replace(/{{.*?}}/g, "").length > 16;
     expect(texts.filter(([key, text]) => !text.trim() || /[!！]/.test(text) || untranslated(key, text))).toEqual([]);
   });
 

@@ -22,9 +22,6 @@ export type Phrases = {
   note(note: Note, clock: Clock, trip: { vehicle: Vehicle; legs: Leg[] }): string;
 };
 
-/** Sun events are quoted to the nearest minute, as almanacs do. */
-export const nearestMinute = (utcMs: number): number => Math.round(utcMs / 60_000) * 60_000;
-
 export function phrasesFor(t: TFunction, direction: "ltr" | "rtl"): Phrases {
   // Isolated, or a right-to-left sentence would reorder the two halves of "42.54, 1.73".
   const isolate = (text: string): string => (direction === "rtl" ? `\u2068${text}\u2069` : text);
@@ -57,7 +54,9 @@ export function phrasesFor(t: TFunction, direction: "ltr" | "rtl"): Phrases {
       const sunny = overallSide === "either" ? overallSide : otherSide(overallSide);
       const seconds = sunny === "either" ? clockSec.left + clockSec.right : clockSec[sunny];
       const toMinutes = (value: number): number => Math.max(1, Math.round(Math.round(value) / 60));
-      return seconds > 0 ? t(`result.sunTime.${sunny}`, { minutes: toMinutes(seconds), total: toMinutes(durationSec) }) : null;
+      return seconds > 0
+        ? t(`result.sunTime.${sunny}`, { minutes: toMinutes(seconds), total: toMinutes(durationSec) })
+        : null;
     },
     line: (sentences) => sentences.map(sentence).join(" "),
     note(note, clock, { vehicle, legs }) {
@@ -67,7 +66,10 @@ export function phrasesFor(t: TFunction, direction: "ltr" | "rtl"): Phrases {
         case "changeSides":
           return note.legIndex === undefined
             ? t(`note.changeSides.${note.side}`, { time: clock.time(note.atMs) })
-            : t(`note.changeAtStop.${note.side}`, { time: clock.time(note.atMs), place: name(legs[note.legIndex].from) });
+            : t(`note.changeAtStop.${note.side}`, {
+                time: clock.time(note.atMs),
+                place: name(legs[note.legIndex].from),
+              });
         case "glare":
         case "lowSun": {
           const glare = vehicle === "car" ? "note.driverGlare" : "note.glare";
@@ -77,7 +79,7 @@ export function phrasesFor(t: TFunction, direction: "ltr" | "rtl"): Phrases {
         case "highSun":
           return t("note.highSun");
         default:
-          return t(`note.${note.kind}`, { time: clock.time(nearestMinute(note.atMs)) });
+          return t(`note.${note.kind}`, { time: clock.time(note.atMs) });
       }
     },
   };

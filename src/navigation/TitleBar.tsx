@@ -18,7 +18,13 @@ export function TitleBar({ navigation, options, back }: NativeStackHeaderProps):
   return (
     <Direction style={{ backgroundColor: sky, paddingTop: useSafeAreaInsets().top }}>
       <View style={styles.bar}>
-        {back && <IconTap icon={direction === "rtl" ? "chevronRight" : "chevronLeft"} label={t("app.back")} onPress={navigation.goBack} />}
+        {back && (
+          <IconTap
+            icon={direction === "rtl" ? "chevronRight" : "chevronLeft"}
+            label={t("app.back")}
+            onPress={navigation.goBack}
+          />
+        )}
         <View style={[styles.titles, !back && styles.homeTitles]}>
           <Words look={back ? "lead" : "title"} role="heading">
             {options.title}
@@ -29,7 +35,9 @@ export function TitleBar({ navigation, options, back }: NativeStackHeaderProps):
             </Words>
           )}
         </View>
-        {!back && <IconTap icon="settings" label={t("settings.title")} onPress={() => navigation.navigate("Settings")} />}
+        {!back && (
+          <IconTap icon="settings" label={t("settings.title")} onPress={() => navigation.navigate("Settings")} />
+        )}
       </View>
     </Direction>
   );

@@ -1,5 +1,5 @@
 import type { Settings } from "../types/trip";
-import { dateFormat, localDay } from "./zones";
+import { dateFormat, localDay, nearestMinuteMs } from "./zones";
 
 const DATE = { weekday: "short", day: "numeric", month: "short" } as const;
 
@@ -12,10 +12,9 @@ export type Clock = {
   exact(utcMs: number): string;
   date(utcMs: number): string;
   dateAndTime(utcMs: number): string;
-  isOtherDay(utcMs: number): boolean;
 };
 
-/** Writes a trip's times, all in one zone. */
+/** Writes a trip's times, all in one zone, to the nearest minute unless seconds show. */
 export function clockFor(locale: string, timeFormat: Settings["timeFormat"], zone: string, departureMs: number): Clock {
   const time: Intl.DateTimeFormatOptions =
     timeFormat === "h12"
@@ -24,7 +23,7 @@ export function clockFor(locale: string, timeFormat: Settings["timeFormat"], zon
   const writer =
     (options: Intl.DateTimeFormatOptions) =>
     (utcMs: number): string =>
-      dateFormat(locale, zone, options).format(utcMs);
+      dateFormat(locale, zone, options).format(options.second ? utcMs : nearestMinuteMs(utcMs));
 
   const { fromMs, toMs } = localDay(departureMs, zone);
   const isOtherDay = (utcMs: number): boolean => utcMs < fromMs || utcMs >= toMs;
@@ -32,12 +31,11 @@ export function clockFor(locale: string, timeFormat: Settings["timeFormat"], zon
   const dateAndTime = writer({ ...DATE, ...time });
   const withSeconds = writer({ ...time, second: "2-digit" });
   return {
-    time: (utcMs) => (isOtherDay(utcMs) ? dateAndTime(utcMs) : timeOnly(utcMs)),
+    time: (utcMs) => (isOtherDay(nearestMinuteMs(utcMs)) ? dateAndTime(utcMs) : timeOnly(utcMs)),
     timeOnly,
     withSeconds,
     exact: (utcMs) => (isOtherDay(utcMs) ? writer({ ...DATE, ...time, second: "2-digit" }) : withSeconds)(utcMs),
     date: writer(DATE),
     dateAndTime,
-    isOtherDay,
   };
 }

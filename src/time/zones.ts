@@ -95,6 +95,10 @@ function startOfMinuteMs(utcMs: number): number {
   return Math.floor(utcMs / 60_000) * 60_000;
 }
 
+export function nearestMinuteMs(utcMs: number): number {
+  return Math.round(utcMs / 60_000) * 60_000;
+}
+
 export function defaultDepartureMs(nowMs: number): number {
   return Math.ceil(nowMs / DEFAULT_STEP_MS) * DEFAULT_STEP_MS;
 }
@@ -104,5 +108,5 @@ export function hasPassed(utcMs: number, nowMs: number): boolean {
 }
 
 export function anHourAfter(utcMs: number): number {
-  return addMinutes(startOfMinuteMs(utcMs), 60).getTime();
+  return addMinutes(nearestMinuteMs(utcMs), 60).getTime();
 }

@@ -19,7 +19,8 @@ export const failureSchema = v.object({
 });
 export type RelayFailure = v.InferOutput<typeof failureSchema>;
 
-export const numberWithin = (min: number, max: number): Schema<number> => v.pipe(v.number(), v.minValue(min), v.maxValue(max));
+export const numberWithin = (min: number, max: number): Schema<number> =>
+  v.pipe(v.number(), v.minValue(min), v.maxValue(max));
 
 export const positionSchema = v.object({ lat: numberWithin(-90, 90), lng: numberWithin(-180, 180) });
 
@@ -33,11 +34,17 @@ export const placeSchema = v.object({
 });
 
 // A route's long lists get one check each, as a schema would copy each of up to 100,000 points.
-const isWithin = (value: unknown, min: number, max: number): boolean => typeof value === "number" && value >= min && value <= max;
+const isWithin = (value: unknown, min: number, max: number): boolean =>
+  typeof value === "number" && value >= min && value <= max;
 const pointsSchema = v.custom<Position[]>(
-  (list) => Array.isArray(list) && list.length >= 2 && list.every((each) => isWithin(each?.lat, -90, 90) && isWithin(each.lng, -180, 180)),
+  (list) =>
+    Array.isArray(list) &&
+    list.length >= 2 &&
+    list.every((each) => isWithin(each?.lat, -90, 90) && isWithin(each.lng, -180, 180)),
 );
-const timesSchema = v.custom<number[]>((list) => Array.isArray(list) && list.every((each) => isWithin(each, 0, MAX_LEG_SECONDS)));
+const timesSchema = v.custom<number[]>(
+  (list) => Array.isArray(list) && list.every((each) => isWithin(each, 0, MAX_LEG_SECONDS)),
+);
 const pointIndex = numberWithin(0, MAX_ROUTE_POINTS);
 
 export const pathLegSchema = v.object({

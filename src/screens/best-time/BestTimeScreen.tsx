@@ -20,18 +20,31 @@ const STEPS_MIN = [15, 30, 60];
 const fits = (window: ScanWindow): boolean => candidateCount(window) <= MAX_CANDIDATES;
 
 export function BestTimeScreen({ route: { params }, navigation }: ScreenProps<"BestTime">): ReactElement {
-  const open = (departureAt: string): void => navigation.push("Result", { request: leavingAt(params.request, Date.parse(departureAt)) });
-  return <WithRoute {...params}>{({ path }) => <BestTime request={params.request} path={path} onOpen={open} />}</WithRoute>;
+  const open = (departureAt: string): void =>
+    navigation.push("Result", { request: leavingAt(params.request, Date.parse(departureAt)) });
+  return (
+    <WithRoute {...params}>{({ path }) => <BestTime request={params.request} path={path} onOpen={open} />}</WithRoute>
+  );
 }
 
-function BestTime({ request, path, onOpen }: { request: TripRequest; path: RoutePath; onOpen: (departureAt: string) => void }): ReactElement {
+function BestTime({
+  request,
+  path,
+  onOpen,
+}: {
+  request: TripRequest;
+  path: RoutePath;
+  onOpen: (departureAt: string) => void;
+}): ReactElement {
   const { t } = useTranslation();
   const say = usePhrases();
   const clock = useTripClock(request);
   const [window, setWindow] = useState<ScanWindow>({ windowHours: 6, stepMin: 30 });
   const { points } = useMemo(() => scanDepartures(path, request, window), [path, request, window]);
   const best = pickBestDeparture(points);
-  const timeOf = ({ departureAt }: { departureAt: string }): { time: string } => ({ time: clock.time(Date.parse(departureAt)) });
+  const timeOf = ({ departureAt }: { departureAt: string }): { time: string } => ({
+    time: clock.time(Date.parse(departureAt)),
+  });
 
   /** A wider window takes the next step that still fits. */
   function widen(windowHours: number): void {
@@ -55,7 +68,10 @@ function BestTime({ request, path, onOpen }: { request: TripRequest; path: Route
             <ChoiceField
               label={t("bestTime.window")}
               value={window.windowHours}
-              options={WINDOW_HOURS.map((value) => ({ value, label: t("bestTime.windowOption", { duration: say.duration(value * 1800) }) }))}
+              options={WINDOW_HOURS.map((value) => ({
+                value,
+                label: t("bestTime.windowOption", { duration: say.duration(value * 1800) }),
+              }))}
               onChange={widen}
             />
           </View>
@@ -63,7 +79,11 @@ function BestTime({ request, path, onOpen }: { request: TripRequest; path: Route
             <ChoiceField
               label={t("bestTime.step")}
               value={window.stepMin}
-              options={STEPS_MIN.map((value) => ({ value, label: say.duration(value * 60), disabled: !fits({ ...window, stepMin: value }) }))}
+              options={STEPS_MIN.map((value) => ({
+                value,
+                label: say.duration(value * 60),
+                disabled: !fits({ ...window, stepMin: value }),
+              }))}
               onChange={(stepMin) => setWindow({ ...window, stepMin })}
             />
           </View>
@@ -71,7 +91,13 @@ function BestTime({ request, path, onOpen }: { request: TripRequest; path: Route
       </Panel>
       <Panel label={t("bestTime.chart")} style={styles.chart}>
         {points.map((point) => (
-          <ScoreBar key={point.departureAt} point={point} best={point === best.point} clock={clock} onPress={() => onOpen(point.departureAt)} />
+          <ScoreBar
+            key={point.departureAt}
+            point={point}
+            best={point === best.point}
+            clock={clock}
+            onPress={() => onOpen(point.departureAt)}
+          />
         ))}
       </Panel>
     </Page>

@@ -56,6 +56,14 @@ export function ScoreBar({ point, best, clock, onPress }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: 8, paddingTop: 2, paddingBottom: 8, gap: 2, borderRadius: FIELD_RADIUS, borderWidth: 1, borderColor: "transparent" },
+  row: {
+    paddingHorizontal: 8,
+    paddingTop: 2,
+    paddingBottom: 8,
+    gap: 2,
+    borderRadius: FIELD_RADIUS,
+    borderWidth: 1,
+    borderColor: "transparent",
+  },
   words: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", columnGap: 12 },
 });

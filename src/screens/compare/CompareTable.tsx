@@ -12,7 +12,15 @@ import type { Clock } from "../../time/clock";
 const SIDES = ["left", "right"] as const;
 
 /** A column for each time. Each measure's name has a line of its own, which leaves the columns the whole width. */
-export function CompareTable({ trips, clock, onRemove }: { trips: Trip[]; clock: Clock; onRemove: (trip: Trip) => void }): ReactElement {
+export function CompareTable({
+  trips,
+  clock,
+  onRemove,
+}: {
+  trips: Trip[];
+  clock: Clock;
+  onRemove: (trip: Trip) => void;
+}): ReactElement {
   const { t } = useTranslation();
   const { line, faintInk } = usePalette();
   const say = usePhrases();
@@ -40,7 +48,12 @@ export function CompareTable({ trips, clock, onRemove }: { trips: Trip[]; clock:
           <View style={styles.heading}>
             <Words look="lead">{clock.time(trip.departureMs)}</Words>
             {trips.length > 1 && (
-              <IconTap icon="close" color={faintInk} label={t("compare.remove", { time: clock.time(trip.departureMs) })} onPress={() => onRemove(trip)} />
+              <IconTap
+                icon="close"
+                color={faintInk}
+                label={t("compare.remove", { time: clock.time(trip.departureMs) })}
+                onPress={() => onRemove(trip)}
+              />
             )}
           </View>
         ),

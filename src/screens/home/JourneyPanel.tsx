@@ -27,7 +27,12 @@ export function JourneyPanel(): ReactElement {
         onChange={(_, typedTime) => useDraft.setState({ typedTime })}
       />
       {draft.typedTime && (
-        <ActionButton kind="link" label={t("departure.now")} onPress={() => useDraft.setState({ typedTime: null })} style={{ marginVertical: -8 }} />
+        <ActionButton
+          kind="link"
+          label={t("departure.now")}
+          onPress={() => useDraft.setState({ typedTime: null })}
+          style={{ marginVertical: -8 }}
+        />
       )}
     </Panel>
   );

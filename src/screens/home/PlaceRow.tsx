@@ -31,7 +31,11 @@ export function PlaceRow({ icon, end, label, place, placeholder, onPress, childr
         <LineIcon name={icon} />
         {rail(end === "last")}
       </View>
-      <Tap aria-label={`${label}, ${place?.name ?? placeholder}`} onPress={onPress} style={[useFieldBox(), styles.field]}>
+      <Tap
+        aria-label={`${label}, ${place?.name ?? placeholder}`}
+        onPress={onPress}
+        style={[useFieldBox(), styles.field]}
+      >
         <Words look="small" tone="faintInk">
           {label}
         </Words>

@@ -19,7 +19,12 @@ import type { Place } from "../../types/trip";
 
 type Chooser = { onChoose: (place: Place) => void };
 
-export function PlaceSearchSheet({ slot, open, onClose, onChoose }: Chooser & { slot: PlaceSlot; open: boolean; onClose: () => void }): ReactElement {
+export function PlaceSearchSheet({
+  slot,
+  open,
+  onClose,
+  onChoose,
+}: Chooser & { slot: PlaceSlot; open: boolean; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const title = typeof slot === "number" ? t("home.stop", { number: slot + 1 }) : t(`home.${slot}`);
   return (
@@ -60,7 +65,11 @@ function PlaceSearch({ onChoose }: Chooser): ReactElement {
           style={[styles.input, { color: palette.ink }]}
         />
       </View>
-      <ScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode={Platform.OS === "web" ? "none" : "on-drag"} contentContainerStyle={styles.list}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode={Platform.OS === "web" ? "none" : "on-drag"}
+        contentContainerStyle={styles.list}
+      >
         {status === "tooShort" && <Words tone="faintInk">{t("search.prompt")}</Words>}
         {status === "tooLong" && <Trouble text={t("search.tooLong")} />}
         {status === "searching" && found.length === 0 && <Waiting text={t("search.searching")} />}
@@ -113,8 +122,22 @@ function PlaceList({ icon, places, onChoose }: Chooser & { icon: IconName; place
 
 const styles = StyleSheet.create({
   // At 17 points, so that a phone's browser does not zoom in on it.
-  input: { flex: 1, minWidth: 0, minHeight: 46, fontSize: TEXT_STYLES.lead.fontSize, outlineWidth: 0, outlineStyle: "solid" },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 46,
+    fontSize: TEXT_STYLES.lead.fontSize,
+    outlineWidth: 0,
+    outlineStyle: "solid",
+  },
   list: { gap: 16, paddingVertical: 8 },
-  place: { flexDirection: "row", alignItems: "center", gap: 12, paddingVertical: 8, minHeight: 56, borderBottomWidth: 1 },
+  place: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 12,
+    paddingVertical: 8,
+    minHeight: 56,
+    borderBottomWidth: 1,
+  },
   names: { flex: 1 },
 });

@@ -19,7 +19,8 @@ export function RoutePanel({ onPick }: { onPick: (slot: PlaceSlot) => void }): R
   const full = stops.length >= MAX_STOPS;
 
   // A web page cannot open the browser's settings.
-  const openSettings = (): void => (Platform.OS === "web" ? notify(t("location.browserSettings")) : void Linking.openSettings());
+  const openSettings = (): void =>
+    Platform.OS === "web" ? notify(t("location.browserSettings")) : void Linking.openSettings();
 
   return (
     <Panel label={t("home.route")} style={styles.card}>
@@ -48,7 +49,13 @@ export function RoutePanel({ onPick }: { onPick: (slot: PlaceSlot) => void }): R
           disabled={status === "finding"}
           onPress={locate}
         />
-        <ActionButton kind="link" icon="add" label={t("home.addStop")} disabled={full} onPress={() => onPick(stops.length)} />
+        <ActionButton
+          kind="link"
+          icon="add"
+          label={t("home.addStop")}
+          disabled={full}
+          onPress={() => onPick(stops.length)}
+        />
       </View>
       {full && (
         <Words look="small" tone="faintInk" style={styles.footnote}>
@@ -58,7 +65,9 @@ export function RoutePanel({ onPick }: { onPick: (slot: PlaceSlot) => void }): R
       {status && status !== "finding" && (
         <View style={styles.footnote}>
           <Trouble text={t(`location.${status}`)}>
-            {status === "denied" && <ActionButton kind="link" label={t("location.openSettings")} onPress={openSettings} />}
+            {status === "denied" && (
+              <ActionButton kind="link" label={t("location.openSettings")} onPress={openSettings} />
+            )}
           </Trouble>
         </View>
       )}

@@ -86,16 +86,30 @@ function StopRow({ place, index, movable, drag, onPick, onHeight, onDrag, onDrop
   });
 
   return (
-    <Animated.View testID={`stop-${number}`} style={shift} onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}>
+    <Animated.View
+      testID={`stop-${number}`}
+      style={shift}
+      onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}
+    >
       <PlaceRow icon="stop" label={t("home.stop", { number })} place={place} onPress={onPick}>
         {movable && (
           <GestureDetector gesture={pan}>
             <View collapsable={false}>
-              <IconTap icon="grip" color={faintInk} label={t(index === 0 ? "home.moveStopDown" : "home.moveStopUp", { number })} {...pressProps} />
+              <IconTap
+                icon="grip"
+                color={faintInk}
+                label={t(index === 0 ? "home.moveStopDown" : "home.moveStopUp", { number })}
+                {...pressProps}
+              />
             </View>
           </GestureDetector>
         )}
-        <IconTap icon="close" color={faintInk} label={t("home.removeStop", { number })} onPress={() => removeStop(index)} />
+        <IconTap
+          icon="close"
+          color={faintInk}
+          label={t("home.removeStop", { number })}
+          onPress={() => removeStop(index)}
+        />
       </PlaceRow>
     </Animated.View>
   );

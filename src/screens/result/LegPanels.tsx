@@ -27,7 +27,10 @@ export function LegPanels({ trip }: { trip: Trip }): ReactElement {
             <View>
               <Words look="strong">{say.between(leg.from, leg.to)}</Words>
               <Words look="small" tone="faintInk">
-                {[say.period(clock, Date.parse(leg.startAt), Date.parse(leg.endAt)), say.score(shadeScore, nightOnly)].join(DOT)}
+                {[
+                  say.period(clock, Date.parse(leg.startAt), Date.parse(leg.endAt)),
+                  say.score(shadeScore, nightOnly),
+                ].join(DOT)}
               </Words>
             </View>
             <View>

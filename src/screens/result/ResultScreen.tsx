@@ -5,8 +5,10 @@ import { Page } from "../../components/Page";
 import { Panel } from "../../components/Panel";
 import { WithRoute } from "../../components/WithRoute";
 import { Words } from "../../components/Words";
+import { DOT } from "../../i18n/phrases";
 import { tripFor, useAdvice, type Trip } from "../../state/answer";
 import { leavingAt } from "../../state/requests";
+import { usePhrases } from "../../state/wording";
 import type { ScreenProps } from "../../types/screens";
 import { AnswerPanel } from "./AnswerPanel";
 import { LegPanels } from "./LegPanels";
@@ -26,6 +28,8 @@ type AnswerProps = Pick<ScreenProps<"Result">, "navigation"> & { trip: Trip; cac
 function Answer({ trip, cached, navigation }: AnswerProps): ReactElement {
   const { t } = useTranslation();
   const advice = useAdvice(trip);
+  const say = usePhrases();
+  const { overallSide, overallScore, nightOnly } = trip.analysis;
   return (
     <Page>
       <TripHeading trip={trip} cached={cached} />
@@ -36,6 +40,10 @@ function Answer({ trip, cached, navigation }: AnswerProps): ReactElement {
           utcMs={trip.departureMs}
           onChange={(utcMs) => navigation.setParams({ request: leavingAt(trip.request, utcMs) })}
         />
+        {/* The headline has scrolled away by now, and a new time must be seen to change the answer. */}
+        <Words look="strong" tone="accent">
+          {[say.side(overallSide, nightOnly), t("result.score", { score: Math.round(overallScore) })].join(DOT)}
+        </Words>
       </Panel>
       <TripActions trip={trip} advice={advice} navigation={navigation} />
       {trip.legs.length > 1 && <LegPanels trip={trip} />}

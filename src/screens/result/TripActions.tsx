@@ -16,7 +16,8 @@ export function TripActions({ trip, advice, navigation }: Props): ReactElement {
   const { t } = useTranslation();
   const [sharing, setSharing] = useState(false);
   const { request } = trip;
-  const openReturn = (): void => navigation.push("Result", { request: returnRequest(request, trip.arrivalMs), outwardId: request.id });
+  const openReturn = (): void =>
+    navigation.push("Result", { request: returnRequest(request, trip.arrivalMs), outwardId: request.id });
 
   const actions: [IconName, string, () => void][] = [
     ["map", t("map.title"), () => navigation.navigate("RouteMap", { request })],
@@ -40,7 +41,7 @@ export function TripActions({ trip, advice, navigation }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
-  // Two to a row, or one where a long label needs it.
-  button: { flexGrow: 1, minWidth: "48%", justifyContent: "flex-start" },
+  grid: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", gap: 8, columnGap: 0 },
+  // Two to a row, or fewer where a long label needs it.
+  button: { minWidth: "48.7%", justifyContent: "flex-start" },
 });

@@ -35,7 +35,14 @@ export function TripHeading({ trip, cached }: { trip: Trip; cached: boolean }): 
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 8, paddingHorizontal: 4, marginBottom: -8 },
+  heading: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    gap: 8,
+    paddingHorizontal: 4,
+    marginBottom: -8,
+  },
   names: { flexGrow: 1, flexShrink: 1 },
   badge: { fontWeight: "600", borderWidth: 1, borderRadius: 12, paddingHorizontal: 8, paddingVertical: 2 },
 });

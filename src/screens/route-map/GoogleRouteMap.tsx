@@ -32,7 +32,14 @@ export function GoogleRouteMap({ lines, pins, highlight, onTap }: MapProps): Rea
   const route = useMemo(
     () =>
       lines.map(({ light, points }, index) => (
-        <Polyline key={index} coordinates={points.map(toLatLng)} strokeColor={palette.light[light]} strokeWidth={6} tappable={false} zIndex={2} />
+        <Polyline
+          key={index}
+          coordinates={points.map(toLatLng)}
+          strokeColor={palette.light[light]}
+          strokeWidth={6}
+          tappable={false}
+          zIndex={2}
+        />
       )),
     [lines, palette],
   );
@@ -49,7 +56,9 @@ export function GoogleRouteMap({ lines, pins, highlight, onTap }: MapProps): Rea
       onPress={({ nativeEvent: { coordinate } }) => onTap({ lat: coordinate.latitude, lng: coordinate.longitude })}
     >
       {route}
-      {highlight && <Polyline coordinates={highlight.map(toLatLng)} strokeColor={palette.accent} strokeWidth={14} zIndex={1} />}
+      {highlight && (
+        <Polyline coordinates={highlight.map(toLatLng)} strokeColor={palette.accent} strokeWidth={14} zIndex={1} />
+      )}
       {pins.map(({ kind, title, position }, index) => (
         <Marker
           key={index}

@@ -28,8 +28,14 @@ export function LeafletRouteMap({ lines, pins, highlight, onTap }: MapProps): Re
   const route = useMemo(
     () =>
       LIGHTS.map((light) => {
-        const positions = lines.flatMap((line) => (line.light === light ? [line.points.map((point) => toTuple(point, pins))] : []));
-        return positions.length > 0 && <Polyline key={light} positions={positions} pathOptions={{ color: palette.light[light], weight: 6 }} />;
+        const positions = lines.flatMap((line) =>
+          line.light === light ? [line.points.map((point) => toTuple(point, pins))] : [],
+        );
+        return (
+          positions.length > 0 && (
+            <Polyline key={light} positions={positions} pathOptions={{ color: palette.light[light], weight: 6 }} />
+          )
+        );
       }),
     [lines, pins, palette],
   );
@@ -51,7 +57,12 @@ export function LeafletRouteMap({ lines, pins, highlight, onTap }: MapProps): Re
         <ZoomControl zoomInTitle={t("map.zoomIn")} zoomOutTitle={t("map.zoomOut")} />
         <Taps onTap={onTap} />
         <Pane name="highlight" style={UNDER_THE_ROUTE}>
-          {highlight && <Polyline positions={highlight.map((point) => toTuple(point, pins))} pathOptions={{ color: palette.accent, weight: 16 }} />}
+          {highlight && (
+            <Polyline
+              positions={highlight.map((point) => toTuple(point, pins))}
+              pathOptions={{ color: palette.accent, weight: 16 }}
+            />
+          )}
         </Pane>
         {route}
         {pins.map(({ kind, title, position }, index) => {

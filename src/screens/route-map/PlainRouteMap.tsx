@@ -22,7 +22,11 @@ export function PlainRouteMap({ lines, pins, highlight, onTap }: MapProps): Reac
     const { south, north, west, east } = boundsOf({ lines, pins });
     const [midLat, midLng] = [(south + north) / 2, (west + east) / 2];
     const narrowing = Math.cos(midLat * RAD);
-    const scale = Math.min((width - 2 * MARGIN) / ((east - west) * narrowing), (height - 2 * MARGIN) / (north - south), 1e6);
+    const scale = Math.min(
+      (width - 2 * MARGIN) / ((east - west) * narrowing),
+      (height - 2 * MARGIN) / (north - south),
+      1e6,
+    );
     const project = ({ lat, lng }: Position): [number, number] => [
       Math.round((width / 2 + (unwrapLng(lng, pins) - midLng) * narrowing * scale) * 10) / 10,
       Math.round((height / 2 - (lat - midLat) * scale) * 10) / 10,
@@ -35,7 +39,10 @@ export function PlainRouteMap({ lines, pins, highlight, onTap }: MapProps): Reac
         lng: midLng + (x - width / 2) / scale / narrowing,
       }),
       pathOf: trace,
-      paths: LIGHTS.map((light) => ({ light, d: lines.flatMap((line) => (line.light === light ? trace(line.points) : [])).join("") })),
+      paths: LIGHTS.map((light) => ({
+        light,
+        d: lines.flatMap((line) => (line.light === light ? trace(line.points) : [])).join(""),
+      })),
     };
   }, [lines, pins, width, height]);
 
@@ -51,11 +58,34 @@ export function PlainRouteMap({ lines, pins, highlight, onTap }: MapProps): Reac
       <View pointerEvents="none">
         <Svg width={width} height={height}>
           {highlight && <Path d={pathOf(highlight)} stroke={palette.accent} strokeWidth={14} {...ROUND} />}
-          {paths.map(({ light, d }) => d !== "" && <Path key={light} testID={`line-${light}`} d={d} stroke={palette.light[light]} strokeWidth={6} {...ROUND} />)}
+          {paths.map(
+            ({ light, d }) =>
+              d !== "" && (
+                <Path
+                  key={light}
+                  testID={`line-${light}`}
+                  d={d}
+                  stroke={palette.light[light]}
+                  strokeWidth={6}
+                  {...ROUND}
+                />
+              ),
+          )}
           {pins.map(({ kind, position }, index) => {
             const [cx, cy] = toScreen(position);
             const { radius, fill, stroke } = pinLook(kind, palette);
-            return <Circle key={index} testID={`pin-${kind}`} cx={cx} cy={cy} r={radius} fill={fill} stroke={stroke} strokeWidth={3} />;
+            return (
+              <Circle
+                key={index}
+                testID={`pin-${kind}`}
+                cx={cx}
+                cy={cy}
+                r={radius}
+                fill={fill}
+                stroke={stroke}
+                strokeWidth={3}
+              />
+            );
           })}
         </Svg>
       </View>

@@ -37,33 +37,57 @@ function RouteMap({ trip }: { trip: Trip }): ReactElement {
     [trip],
   );
   const chosen = parts[chosenIndex] as (typeof parts)[number] | undefined;
-  const choose = (position: Position): void => setChosenIndex(nearestSegment(parts.map(({ segment }) => segment), position));
+  const choose = (position: Position): void =>
+    setChosenIndex(
+      nearestSegment(
+        parts.map(({ segment }) => segment),
+        position,
+      ),
+    );
 
   return (
     <Page>
       <Panel style={styles.frame}>
         <Direction physical style={{ height }}>
-          <MapCanvas lines={lines} pins={pins} highlight={chosen ? shapeOf([chosen.segment], chosen.points) : null} onTap={choose} />
+          <MapCanvas
+            lines={lines}
+            pins={pins}
+            highlight={chosen ? shapeOf([chosen.segment], chosen.points) : null}
+            onTap={choose}
+          />
         </Direction>
       </Panel>
       <Panel>
         <Direction physical style={styles.stepper}>
-          <IconTap icon="chevronLeft" label={t("map.earlier")} disabled={chosenIndex <= 0} onPress={() => setChosenIndex(chosenIndex - 1)} />
+          <IconTap
+            icon="chevronLeft"
+            label={t("map.earlier")}
+            disabled={chosenIndex <= 0}
+            onPress={() => setChosenIndex(chosenIndex - 1)}
+          />
           <Direction testID="chosen-segment" aria-live="polite" style={styles.chosen}>
             {chosen && <LightLabel light={lightOf(chosen.segment)} look="strong" />}
             <Words look="small" tone={chosen ? "ink" : "faintInk"} centred>
               {chosen
-                ? t("units.period", { from: clock.exact(chosen.segment.startMs), to: clock.withSeconds(endMsOf(chosen.segment)) })
+                ? t("units.period", {
+                    from: clock.exact(chosen.segment.startMs),
+                    to: clock.withSeconds(endMsOf(chosen.segment)),
+                  })
                 : t("map.prompt")}
             </Words>
           </Direction>
-          <IconTap icon="chevronRight" label={t("map.later")} disabled={chosenIndex >= parts.length - 1} onPress={() => setChosenIndex(chosenIndex + 1)} />
+          <IconTap
+            icon="chevronRight"
+            label={t("map.later")}
+            disabled={chosenIndex >= parts.length - 1}
+            onPress={() => setChosenIndex(chosenIndex + 1)}
+          />
         </Direction>
         <LightLegend lights={LIGHTS} />
         {trip.approximate && <ApproximateNotice />}
-          <Words look="small" tone="faintInk">
-            {t("app.credit")}
-          </Words>
+        <Words look="small" tone="faintInk">
+          {t("app.credit")}
+        </Words>
       </Panel>
     </Page>
   );

@@ -15,7 +15,10 @@ export type MapProps = {
 
 /** Neighbours of one colour are one line, because thousands of lines are slow. */
 export function linesOf(legs: Leg[]): MapLine[] {
-  return joinIntoRuns(legs).map(({ light, segments, legIndex }) => ({ light, points: shapeOf(segments, legs[legIndex].points) }));
+  return joinIntoRuns(legs).map(({ light, segments, legIndex }) => ({
+    light,
+    points: shapeOf(segments, legs[legIndex].points),
+  }));
 }
 
 export function pinsOf(legs: Leg[]): MapPin[] {
@@ -33,7 +36,10 @@ export function unwrapLng(lng: number, pins: MapPin[]): number {
   return start + signedDeg(lng - start);
 }
 
-export function boundsOf({ lines, pins }: Pick<MapProps, "lines" | "pins">): Record<"south" | "north" | "west" | "east", number> {
+export function boundsOf({
+  lines,
+  pins,
+}: Pick<MapProps, "lines" | "pins">): Record<"south" | "north" | "west" | "east", number> {
   const { lat, lng } = pins[0].position;
   const bounds = { south: lat, north: lat, west: lng, east: lng };
   for (const { points } of lines) {

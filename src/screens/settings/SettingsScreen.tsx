@@ -38,7 +38,10 @@ export function SettingsScreen(): ReactElement {
         <ChoiceField
           label={t("settings.traffic")}
           value={usePreference("trafficSide")}
-          options={(["auto", "left", "right"] as const).map((value) => ({ value, label: t(`settings.trafficOption.${value}`) }))}
+          options={(["auto", "left", "right"] as const).map((value) => ({
+            value,
+            label: t(`settings.trafficOption.${value}`),
+          }))}
           onChange={(trafficSide) => void choose({ trafficSide })}
         />
         <Words look="small" tone="faintInk">

@@ -10,6 +10,7 @@ import { usePhrases } from "../../state/wording";
 import { CARD_PADDING } from "../../theme/metrics";
 import { usePalette } from "../../theme/palette";
 import type { Clock } from "../../time/clock";
+import { nearestMinuteMs } from "../../time/zones";
 import type { TimelineRow } from "./rows";
 
 type Props = { row: TimelineRow; clock: Clock; onToggle: (key: string) => void };
@@ -22,7 +23,7 @@ export function TimelineEntry({ row, clock, onToggle }: Props): ReactElement {
 
   if (row.kind === "leg") {
     return (
-      <View testID="leg-header" style={[styles.leg, { backgroundColor: palette.card, borderColor: palette.line }]}>
+      <View testID="leg-header" style={[styles.leg, { backgroundColor: palette.card }]}>
         <Words look="signpost" tone="faintInk">
           {t("trip.leg", { number: row.leg.index + 1 })}
         </Words>
@@ -38,13 +39,19 @@ export function TimelineEntry({ row, clock, onToggle }: Props): ReactElement {
       <View testID="segment-row" style={onCard}>
         <LightStrip upright runs={[row]} style={styles.thinBar} />
         <Words look="small" style={styles.segment}>
-          {[clock.withSeconds(row.startMs), t(`light.${row.light}`), say.duration((row.endMs - row.startMs) / 1000)].join(DOT)}
+          {[
+            clock.withSeconds(row.startMs),
+            t(`light.${row.light}`),
+            say.duration((row.endMs - row.startMs) / 1000),
+          ].join(DOT)}
         </Words>
       </View>
     );
   }
 
   const { light, runs, startMs, endMs } = row.stint;
+  // So that the length agrees with the two rounded times beside it.
+  const shownMs = nearestMinuteMs(endMs) - nearestMinuteMs(startMs) || endMs - startMs;
   const until = clock.date(startMs) === clock.date(endMs) ? clock.timeOnly(endMs) : clock.time(endMs);
   return (
     <Tap testID="stint-row" aria-expanded={row.open} onPress={() => onToggle(row.key)} style={onCard}>
@@ -52,7 +59,7 @@ export function TimelineEntry({ row, clock, onToggle }: Props): ReactElement {
       <View style={styles.texts}>
         <Words look="strong">{t(`light.${light}`)}</Words>
         <Words look="small" tone="faintInk">
-          {[t("units.period", { from: clock.time(startMs), to: until }), say.duration((endMs - startMs) / 1000)].join(DOT)}
+          {[t("units.period", { from: clock.time(startMs), to: until }), say.duration(shownMs / 1000)].join(DOT)}
         </Words>
       </View>
       <LineIcon name={row.open ? "chevronUp" : "chevronDown"} size={18} color={palette.faintInk} />
@@ -62,7 +69,7 @@ export function TimelineEntry({ row, clock, onToggle }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: 12, paddingHorizontal: CARD_PADDING },
-  leg: { paddingHorizontal: CARD_PADDING, paddingTop: 12, paddingBottom: 8, borderTopWidth: 1 },
+  leg: { paddingHorizontal: CARD_PADDING, paddingTop: 16, paddingBottom: 8 },
   bar: { width: 20, alignSelf: "stretch", marginVertical: 2 },
   thinBar: { width: 8, alignSelf: "stretch", marginHorizontal: 6, marginVertical: 1 },
   texts: { flex: 1, paddingVertical: 8 },

@@ -7,7 +7,7 @@ import { Ground, useColumn } from "../../components/Page";
 import { Remark } from "../../components/Remark";
 import { WithRoute } from "../../components/WithRoute";
 import { Words } from "../../components/Words";
-import { DOT, nearestMinute } from "../../i18n/phrases";
+import { DOT } from "../../i18n/phrases";
 import { tripFor, type Trip } from "../../state/answer";
 import { useDaylight } from "../../state/daylight";
 import { usePhrases, useTripClock } from "../../state/wording";
@@ -27,7 +27,8 @@ function Timeline({ trip }: { trip: Trip }): ReactElement {
   const [openKeys, setOpenKeys] = useState<string[]>([]);
   const legs = useMemo(() => trip.legs.map((leg) => ({ leg, stints: stintsOf(leg) })), [trip]);
   const rows = useMemo(() => timelineRows(legs, openKeys), [legs, openKeys]);
-  const toggle = (key: string): void => setOpenKeys(openKeys.includes(key) ? openKeys.filter((other) => other !== key) : [...openKeys, key]);
+  const toggle = (key: string): void =>
+    setOpenKeys(openKeys.includes(key) ? openKeys.filter((other) => other !== key) : [...openKeys, key]);
 
   return (
     <Ground>
@@ -53,12 +54,14 @@ function Edge({ trip, end }: { trip: Trip; end: "leaves" | "arrives" }): ReactEl
   const isStart = end === "leaves";
   const [place, atMs] = isStart ? [trip.request.origin, trip.departureMs] : [trip.request.destination, trip.arrivalMs];
   const { sunrise, sunset } = useDaylight(place, atMs);
-  const at = (iso: string): { time: string } => ({ time: clock.timeOnly(nearestMinute(Date.parse(iso))) });
+  const at = (iso: string): { time: string } => ({ time: clock.timeOnly(Date.parse(iso)) });
   const events = [
     sunrise ? t("timeline.sunrise", at(sunrise)) : t("timeline.noSunrise"),
     sunset ? t("timeline.sunset", at(sunset)) : t("timeline.noSunset"),
   ];
-  const zoneIsUnclear = !isOnDeviceTime(atMs, trip.request.origin.timeZone) || trip.request.destination.timeZone !== trip.request.origin.timeZone;
+  const zoneIsUnclear =
+    !isOnDeviceTime(atMs, trip.request.origin.timeZone) ||
+    trip.request.destination.timeZone !== trip.request.origin.timeZone;
 
   return (
     <View style={[styles.edge, isStart ? styles.top : styles.bottom, { backgroundColor: card }]}>

@@ -12,7 +12,15 @@ import { PlanIcon } from "./VehicleBodies";
 const BANDS = ["little", "some", "most"] as const;
 
 /** Explains only what this plan shows. */
-export function PlanLegend({ vehicle, advice, sunSide }: { vehicle: Vehicle; advice: Advice; sunSide: Side }): ReactElement {
+export function PlanLegend({
+  vehicle,
+  advice,
+  sunSide,
+}: {
+  vehicle: Vehicle;
+  advice: Advice;
+  sunSide: Side;
+}): ReactElement {
   const { t } = useTranslation();
   const { ink } = usePalette();
   const hasWheel = advice.driverSide && (vehicle === "bus" || vehicle === "car");

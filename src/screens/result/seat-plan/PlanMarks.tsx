@@ -38,7 +38,15 @@ export function SeatRows({ box, band, sunSide }: { box: SeatBox; band: SunBand; 
   return (
     <>
       {Array.from({ length: box.rows }, (_, row) => (
-        <Chair key={row} x={box.x + 4} y={box.y + row * pitch + 4} width={SEAT_WIDTH - 8} height={pitch - 8} band={band} sunSide={sunSide} />
+        <Chair
+          key={row}
+          x={box.x + 4}
+          y={box.y + row * pitch + 4}
+          width={SEAT_WIDTH - 8}
+          height={pitch - 8}
+          band={band}
+          sunSide={sunSide}
+        />
       ))}
     </>
   );
@@ -46,7 +54,9 @@ export function SeatRows({ box, band, sunSide }: { box: SeatBox; band: SunBand; 
 
 export function SeatRing({ box, marked }: { box: SeatBox; marked: boolean }): ReactElement {
   const { accent, ink } = usePalette();
-  const stroke = marked ? { stroke: accent, strokeWidth: 3.5 } : { stroke: ink, strokeWidth: 1.5, strokeDasharray: "4 3" };
+  const stroke = marked
+    ? { stroke: accent, strokeWidth: 3.5 }
+    : { stroke: ink, strokeWidth: 1.5, strokeDasharray: "4 3" };
   return (
     <>
       <Rect x={box.x} y={box.y} width={SEAT_WIDTH} height={box.height} rx={11} fill="none" {...stroke} />
@@ -66,13 +76,35 @@ export function Tick({ x, y, r }: { x: number; y: number; r: number }): ReactEle
 }
 
 /** The sun, with a beam that points the way its light falls. */
-export function PlanSun({ x, y, angleDeg, color }: { x: number; y: number; angleDeg: number; color: string }): ReactElement {
+export function PlanSun({
+  x,
+  y,
+  angleDeg,
+  color,
+}: {
+  x: number;
+  y: number;
+  angleDeg: number;
+  color: string;
+}): ReactElement {
   return (
     <G testID="plan-sun" transform={`translate(${x} ${y}) rotate(${angleDeg})`}>
       {[46, 68, 90].map((reach) => (
-        <Path key={reach} d={`M-7 6L${-reach / 2} ${reach}Q0 ${reach + 14} ${reach / 2} ${reach}L7 6z`} fill={color} fillOpacity={0.1} />
+        <Path
+          key={reach}
+          d={`M-7 6L${-reach / 2} ${reach}Q0 ${reach + 14} ${reach / 2} ${reach}L7 6z`}
+          fill={color}
+          fillOpacity={0.1}
+        />
       ))}
-      <Path d={ICON_PATHS.sun} transform="scale(1.55) translate(-12 -12)" fill={color} stroke={color} strokeWidth={2} strokeLinecap="round" />
+      <Path
+        d={ICON_PATHS.sun}
+        transform="scale(1.55) translate(-12 -12)"
+        fill={color}
+        stroke={color}
+        strokeWidth={2}
+        strokeLinecap="round"
+      />
     </G>
   );
 }

@@ -20,7 +20,15 @@ function sunOrigin(anglesDeg: number[]): Side | "both" | "ahead" | "behind" {
   return anglesDeg[0] < 0 ? "left" : "right";
 }
 
-export function SeatPlan({ vehicle, advice, approximate }: { vehicle: Vehicle; advice: Advice; approximate: boolean }): ReactElement {
+export function SeatPlan({
+  vehicle,
+  advice,
+  approximate,
+}: {
+  vehicle: Vehicle;
+  advice: Advice;
+  approximate: boolean;
+}): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const say = usePhrases();
@@ -40,7 +48,9 @@ export function SeatPlan({ vehicle, advice, approximate }: { vehicle: Vehicle; a
   const describe = ({ id, band, sunMin }: RatedSeat): string =>
     t("plan.seatDetail", {
       seat: t(`seat.${id}`),
-      detail: approximate ? t(`plan.band.${band}`) : t("plan.about", { duration: say.duration(Math.round(sunMin) * 60) }),
+      detail: approximate
+        ? t(`plan.band.${band}`)
+        : t("plan.about", { duration: say.duration(Math.round(sunMin) * 60) }),
     });
   const description = [
     t("plan.description", { vehicle: t(`vehicle.${vehicle}`) }),
@@ -61,7 +71,12 @@ export function SeatPlan({ vehicle, advice, approximate }: { vehicle: Vehicle; a
               <PlanSun key={sun.angleDeg} {...sun} color={palette.light[sun.angleDeg % 180 > 0 ? "right" : "left"]} />
             ))}
             {seats.map((seat) => (
-              <SeatRows key={seat.id} box={boxOf(seat)} band={seat.band} sunSide={origin === "both" ? (seat.side ?? sunSide) : sunSide} />
+              <SeatRows
+                key={seat.id}
+                box={boxOf(seat)}
+                band={seat.band}
+                sunSide={origin === "both" ? (seat.side ?? sunSide) : sunSide}
+              />
             ))}
             {tapped && tapped !== marked && <SeatRing box={boxOf(tapped)} marked={false} />}
             {marked && <SeatRing box={boxOf(marked)} marked />}

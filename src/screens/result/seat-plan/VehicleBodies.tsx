@@ -19,10 +19,29 @@ function BothSides({ children }: { children: ReactElement | ReactElement[] }): R
   );
 }
 
-export function PlanIcon({ name, x, y, size, color }: { name: IconName; x: number; y: number; size: number; color: string }): ReactElement {
+export function PlanIcon({
+  name,
+  x,
+  y,
+  size,
+  color,
+}: {
+  name: IconName;
+  x: number;
+  y: number;
+  size: number;
+  color: string;
+}): ReactElement {
   return (
     <G transform={`translate(${x - size / 2} ${y - size / 2}) scale(${size / 24})`}>
-      <Path d={ICON_PATHS[name]} fill="none" stroke={color} strokeWidth={2} strokeLinecap="round" strokeLinejoin="round" />
+      <Path
+        d={ICON_PATHS[name]}
+        fill="none"
+        stroke={color}
+        strokeWidth={2}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
     </G>
   );
 }
@@ -129,7 +148,13 @@ function Car({ driverSide }: BodyProps): ReactElement {
       {driverSide && (
         <G testID={`driver-${driverSide}`}>
           <Circle cx={CENTRE + (driverSide === "left" ? -36 : 36)} cy={102} r={12} fill={palette.well} />
-          <PlanIcon name="wheel" x={CENTRE + (driverSide === "left" ? -36 : 36)} y={102} size={26} color={palette.ink} />
+          <PlanIcon
+            name="wheel"
+            x={CENTRE + (driverSide === "left" ? -36 : 36)}
+            y={102}
+            size={26}
+            color={palette.ink}
+          />
         </G>
       )}
     </>
@@ -146,9 +171,16 @@ function Rickshaw(): ReactElement {
         <Path d="M96 52L82 42" {...shell} />
         <Circle cx={79} cy={40} r={5} {...rubber} />
       </BothSides>
-      <Path d="M140 22Q100 22 92 56L62 132V220Q62 234 76 234H204Q218 234 218 220V132L188 56Q180 22 140 22z" fill={palette.well} />
+      <Path
+        d="M140 22Q100 22 92 56L62 132V220Q62 234 76 234H204Q218 234 218 220V132L188 56Q180 22 140 22z"
+        fill={palette.well}
+      />
       {/* The walls stop short: the dashes are the open sides. */}
-      <Path d="M88 66L92 56Q100 22 140 22Q180 22 188 56L192 66M62 190V220Q62 234 76 234H204Q218 234 218 220V190" {...shell} fill="none" />
+      <Path
+        d="M88 66L92 56Q100 22 140 22Q180 22 188 56L192 66M62 190V220Q62 234 76 234H204Q218 234 218 220V190"
+        {...shell}
+        fill="none"
+      />
       <BothSides>
         <Path d="M85 74L62 132V184" {...shell} fill="none" strokeWidth={1.5} strokeDasharray="2 7" />
       </BothSides>

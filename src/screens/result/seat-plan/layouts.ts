@@ -14,7 +14,8 @@ export type SeatBox = { x: number; y: number; height: number; rows: number };
 
 const BUS_ROW_TOP = { front: 80, middle: 160, back: 240 };
 const fourAcross = ({ side, outer }: RatedSeat): number => (side === "left" ? (outer ? 43 : 87) : outer ? 193 : 149);
-const threeAcross = ({ side }: RatedSeat, pitch: number): number => CENTRE - SEAT_WIDTH / 2 + (side ? (side === "left" ? -pitch : pitch) : 0);
+const threeAcross = ({ side }: RatedSeat, pitch: number): number =>
+  CENTRE - SEAT_WIDTH / 2 + (side ? (side === "left" ? -pitch : pitch) : 0);
 
 export const SEAT_BOXES: Record<Vehicle, (seat: RatedSeat) => SeatBox> = {
   bus: (seat) => ({ x: fourAcross(seat), y: BUS_ROW_TOP[seat.row], height: 76, rows: 2 }),

@@ -14,7 +14,11 @@ import { useSharedTexts } from "./useSharedTexts";
 
 type Shared = { trip: Trip; advice: Advice };
 
-export function ShareSheet({ open, onClose, ...shared }: Shared & { open: boolean; onClose: () => void }): ReactElement {
+export function ShareSheet({
+  open,
+  onClose,
+  ...shared
+}: Shared & { open: boolean; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   return (
     <Sheet title={t("share.title")} open={open} onClose={onClose}>
@@ -42,8 +46,20 @@ function ShareChoices({ trip, advice }: Shared): ReactElement {
         <TripCard ref={card} trip={trip} texts={texts} />
       </ScrollView>
       <View style={styles.choices}>
-        <ActionButton icon="text" label={t("share.text")} disabled={busy} onPress={() => void send(() => shareText(texts.whole))} style={styles.choice} />
-        <ActionButton icon="image" label={t("share.image")} disabled={busy} onPress={() => void send(() => shareImage(card.current!))} style={styles.choice} />
+        <ActionButton
+          icon="text"
+          label={t("share.text")}
+          disabled={busy}
+          onPress={() => void send(() => shareText(texts.whole))}
+          style={styles.choice}
+        />
+        <ActionButton
+          icon="image"
+          label={t("share.image")}
+          disabled={busy}
+          onPress={() => void send(() => shareImage(card.current!))}
+          style={styles.choice}
+        />
       </View>
     </>
   );

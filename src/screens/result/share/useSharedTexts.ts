@@ -4,7 +4,14 @@ import type { Advice } from "../../../lib";
 import type { Trip } from "../../../state/answer";
 import { usePhrases, useTripClock } from "../../../state/wording";
 
-export type SharedTexts = { route: string; times: string; headline: string; details: string[]; footnotes: string[]; whole: string };
+export type SharedTexts = {
+  route: string;
+  times: string;
+  headline: string;
+  details: string[];
+  footnotes: string[];
+  whole: string;
+};
 
 /** What a share says, as text and on the card alike. */
 export function useSharedTexts(trip: Trip, advice: Advice): SharedTexts {
@@ -15,7 +22,12 @@ export function useSharedTexts(trip: Trip, advice: Advice): SharedTexts {
 
   const route = say.between(request.origin, request.destination);
   const stops = request.stops.length > 0 ? [t("trip.stops", { count: request.stops.length })] : [];
-  const times = [t(`vehicle.${trip.vehicle}`), ...stops, clock.date(departureMs), say.period(clock, departureMs, arrivalMs)].join(DOT);
+  const times = [
+    t(`vehicle.${trip.vehicle}`),
+    ...stops,
+    clock.date(departureMs),
+    say.period(clock, departureMs, arrivalMs),
+  ].join(DOT);
   const headline = say.headline(analysis);
   const details = [
     say.line(advice.hint),

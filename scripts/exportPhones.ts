@@ -1,0 +1,12 @@
+// Bundles for both phones, which catches imports that only the web accepts. It needs no platform SDK.
+import { execFileSync } from "node:child_process";
+import { EXPO_CLI, QUIET_EXPO } from "./expo";
+
+// Hermes' compiler has no build for Linux on Arm.
+const bytecode = process.platform === "linux" && process.arch === "arm64" ? ["--no-bytecode"] : [];
+const platforms = ["--platform", "ios", "--platform", "android"];
+
+execFileSync(process.execPath, [EXPO_CLI, "export", ...platforms, ...bytecode, "--output-dir", "dist/phones"], {
+  stdio: "inherit",
+  env: { ...process.env, ...QUIET_EXPO },
+});
