@@ -63,6 +63,8 @@ module.exports = defineConfig([
       ],
     },
   },
+  // The rule guards inlining into the bundle, and this file runs in Node.
+  { files: ["app.config.ts"], rules: { "expo/no-env-var-destructuring": "off" } },
   // Jest hoists its mocks above imports, so their factories must require.
   {
     files: ["**/*.test.{ts,tsx}", "**/testing/**/*.{ts,tsx}"],

@@ -31,11 +31,11 @@ test("check 7: thirteen bars, the highest marked, and each opens its own Result"
   await rider.tap("Best time");
   const bars = rider.part(/^(best-)?bar$/);
   await expect(bars).toHaveCount(13);
-  const labels = await bars.evaluateAll((all) => all.map((bar) => bar.ariaLabel));
-  const read = labels.map((label) => /^(\S+), (\w+), Shade score (\d+)(, Best)?$/.exec(label));
-  expect(read.filter((bar) => bar[4]).map((bar) => +bar[3])).toEqual([Math.max(...read.map((bar) => +bar[3]))]);
+  const labels = await bars.allTextContents();
+  const read = labels.map((label) => /^([\d:]+)( · Best)?(\w+) · (\d+)$/.exec(label));
+  expect(read.filter((bar) => bar[2]).map((bar) => +bar[4])).toEqual([Math.max(...read.map((bar) => +bar[4]))]);
 
-  for (const [index, [, time, side, score]] of read.entries()) {
+  for (const [index, [, time, , side, score]] of read.entries()) {
     await bars.nth(index).click();
     await expect(rider.part("headline")).toHaveText(new RegExp(side, "i"));
     await expect(rider.text(`Avoids ${score}% of the side sun`)).toBeVisible();

@@ -54,11 +54,12 @@ export const test = base.extend({
     },
     { scope: "worker" },
   ],
-  rider: async ({ page, relay }, provide) => {
+  fakeClock: [true, { option: true }],
+  rider: async ({ page, relay, fakeClock }, provide) => {
     const errors = [];
     page.on("pageerror", (error) => errors.push(error.message));
     // Before every date that the tests type, whenever they are run.
-    await page.clock.install({ time: new Date("2027-01-06T04:32:00Z") });
+    if (fakeClock) await page.clock.install({ time: new Date("2027-01-06T04:32:00Z") });
     await page.goto(relay.url);
     await provide(riderOn(page));
     expect(errors).toEqual([]);

@@ -30,7 +30,6 @@ export function ScoreBar({ point, best, clock, onPress }: Props): ReactElement {
   return (
     <Tap
       testID={best ? "best-bar" : "bar"}
-      aria-label={[time, side, t("result.score", { score }), ...mark].join(", ")}
       onPress={onPress}
       style={[styles.row, best && { backgroundColor: palette.accentWash, borderColor: palette.accent }]}
     >

@@ -25,6 +25,7 @@ export function LeafletRouteMap({ lines, pins, highlight, onTap }: MapProps): Re
   const palette = usePalette();
   const { south, west, north, east } = useMemo(() => boundsOf({ lines, pins }), [lines, pins]);
 
+  // Square ends, or on a winding road the colour drawn last would spread over the others.
   const route = useMemo(
     () =>
       LIGHTS.map((light) => {
@@ -33,7 +34,11 @@ export function LeafletRouteMap({ lines, pins, highlight, onTap }: MapProps): Re
         );
         return (
           positions.length > 0 && (
-            <Polyline key={light} positions={positions} pathOptions={{ color: palette.light[light], weight: 6 }} />
+            <Polyline
+              key={light}
+              positions={positions}
+              pathOptions={{ color: palette.light[light], weight: 6, lineCap: "butt" }}
+            />
           )
         );
       }),
@@ -47,7 +52,7 @@ export function LeafletRouteMap({ lines, pins, highlight, onTap }: MapProps): Re
           [south, west],
           [north, east],
         ]}
-        boundsOptions={{ padding: [48, 48] }}
+        boundsOptions={{ padding: [64, 56] }}
         zoomSnap={0.25}
         maxZoom={18}
         zoomControl={false}
@@ -67,11 +72,13 @@ export function LeafletRouteMap({ lines, pins, highlight, onTap }: MapProps): Re
         {route}
         {pins.map(({ kind, title, position }, index) => {
           const { radius, fill, stroke } = pinLook(kind, palette);
+          // The label points away from the middle, so that it hides less of the route.
+          const isLow = position.lat < (south + north) / 2;
           const pathOptions = { color: stroke, weight: 3, fillColor: fill, fillOpacity: 1 };
           return (
             <CircleMarker key={index} center={toTuple(position, pins)} radius={radius} pathOptions={pathOptions}>
               {/* As a React child the name stays text; Leaflet would read a string as HTML. */}
-              <Tooltip permanent={kind !== "stop"} offset={[10, 0]}>
+              <Tooltip permanent={kind !== "stop"} direction={isLow ? "bottom" : "top"} offset={[0, isLow ? 8 : -8]}>
                 <span>{title}</span>
               </Tooltip>
             </CircleMarker>

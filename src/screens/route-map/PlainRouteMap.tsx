@@ -68,6 +68,7 @@ export function PlainRouteMap({ lines, pins, highlight, onTap }: MapProps): Reac
                   stroke={palette.light[light]}
                   strokeWidth={6}
                   {...ROUND}
+                  strokeLinecap="butt"
                 />
               ),
           )}

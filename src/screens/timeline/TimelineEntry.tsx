@@ -11,7 +11,7 @@ import { CARD_PADDING } from "../../theme/metrics";
 import { usePalette } from "../../theme/palette";
 import type { Clock } from "../../time/clock";
 import { nearestMinuteMs } from "../../time/zones";
-import type { TimelineRow } from "./rows";
+import { mainLightOf, type TimelineRow } from "./rows";
 
 type Props = { row: TimelineRow; clock: Clock; onToggle: (key: string) => void };
 
@@ -52,6 +52,7 @@ export function TimelineEntry({ row, clock, onToggle }: Props): ReactElement {
   const { light, runs, startMs, endMs } = row.stint;
   // So that the length agrees with the two rounded times beside it.
   const shownMs = nearestMinuteMs(endMs) - nearestMinuteMs(startMs) || endMs - startMs;
+  const main = light === "mixed" && mainLightOf(row.stint);
   const until = clock.date(startMs) === clock.date(endMs) ? clock.timeOnly(endMs) : clock.time(endMs);
   return (
     <Tap testID="stint-row" aria-expanded={row.open} onPress={() => onToggle(row.key)} style={onCard}>
@@ -61,6 +62,7 @@ export function TimelineEntry({ row, clock, onToggle }: Props): ReactElement {
         <Words look="small" tone="faintInk">
           {[t("units.period", { from: clock.time(startMs), to: until }), say.duration(shownMs / 1000)].join(DOT)}
         </Words>
+        {main && <Words look="small">{[t(`light.${main.light}`), say.duration(main.ms / 1000)].join(DOT)}</Words>}
       </View>
       <LineIcon name={row.open ? "chevronUp" : "chevronDown"} size={18} color={palette.faintInk} />
     </Tap>

@@ -29,6 +29,14 @@ export function stintsOf(leg: Leg): Stint[] {
   return stints;
 }
 
+/** The light that takes up most of a stint, and for how long. */
+export function mainLightOf({ runs }: Stint): { light: Light; ms: number } {
+  const totals = new Map<Light, number>();
+  for (const { light, startMs, endMs } of runs) totals.set(light, (totals.get(light) ?? 0) + endMs - startMs);
+  const [[light, ms]] = [...totals].sort((a, b) => b[1] - a[1]);
+  return { light, ms };
+}
+
 /** One flat list, so that even an opened row of a thousand segments is drawn only where it shows. */
 export function timelineRows(legs: { leg: Leg; stints: Stint[] }[], openKeys: string[]): TimelineRow[] {
   const segmentRow = (segment: Segment, key: string): TimelineRow => ({

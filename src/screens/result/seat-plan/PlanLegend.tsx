@@ -31,7 +31,7 @@ export function PlanLegend({
           <Tick x={10} y={10} r={9} />
         </Entry>
       )}
-      {BANDS.filter((band) => advice.seats.some((seat) => seat.band === band)).map((band) => (
+      {BANDS.filter((band) => advice.marked && advice.seats.some((seat) => seat.band === band)).map((band) => (
         <Entry key={band} label={t(`plan.band.${band}`)}>
           <Chair x={0} y={0} width={20} height={20} band={band} sunSide={sunSide} />
         </Entry>
