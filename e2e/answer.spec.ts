@@ -35,6 +35,21 @@ test("a new time on Result needs no new route", async ({ page, rider }) => {
   expect(routeRequests).toBe(1);
 });
 
+test("when the sun changes side, the note agrees with the headline", async ({ rider }) => {
+  const points = [
+    { lat: 9.969, lng: 76.291 },
+    { lat: 10.515, lng: 76.208 },
+  ];
+  await rider.followPath({ approximate: false, legs: [{ points, durationSec: 10_800, distanceM: 61_000 }] });
+  await rider.plan({ at: "2027-03-20T11:00" });
+  await expect(rider.part("headline")).toHaveText("Sit on the RIGHT");
+  await expect(rider.text("Avoids 56% of the side sun")).toBeVisible();
+  await expect(
+    rider.text(/start on the other side\. Change sides at about 12:\d\d.*the right is shadier/),
+  ).toBeVisible();
+  await expect(rider.text(/^The sun is high/)).toBeVisible();
+});
+
 test("stops can be dragged, moved with a button and removed", async ({ page, rider }) => {
   await rider.fill({ stops: ["Aluva", "Angamali", "Kollam"] });
   const stops = page.getByRole("button", { name: /^Stop \d/ });

@@ -34,5 +34,5 @@ const styles = StyleSheet.create({
   button: { flexDirection: "row", alignItems: "center", gap: 8, borderRadius: FIELD_RADIUS, maxWidth: "100%" },
   solid: { minHeight: 52, padding: 12, width: "100%", maxWidth: BUTTON_WIDTH, alignSelf: "center" },
   tonal: { minHeight: 48, paddingVertical: 8, paddingHorizontal: 16 },
-  link: { alignSelf: "flex-start", justifyContent: "flex-start" },
+  link: { paddingVertical: 8, alignSelf: "flex-start", justifyContent: "flex-start" },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { Platform, Text, type TextProps, type TextStyle } from "react-native";
 import { useLanguage } from "../i18n";
-import { TEXT_STYLES } from "../theme/metrics";
+import { HEADLINE_MAX_SCALE, TEXT_STYLES } from "../theme/metrics";
 import { usePalette } from "../theme/palette";
 
 /** A phone mirrors "left" with the layout; a browser mirrors only "start". */
@@ -25,5 +25,11 @@ export function Words({ look = "body", tone = "ink", centred, style, ...rest }: 
     flexShrink: 1,
     maxWidth: "100%",
   };
-  return <Text {...rest} style={[TEXT_STYLES[look], own, style]} />;
+  return (
+    <Text
+      maxFontSizeMultiplier={look === "headline" ? HEADLINE_MAX_SCALE : undefined}
+      {...rest}
+      style={[TEXT_STYLES[look], own, style]}
+    />
+  );
 }

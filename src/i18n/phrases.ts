@@ -19,7 +19,7 @@ export type Phrases = {
   score(score: number, nightOnly: boolean): string;
   sunTime(analysis: Analysis): string | null;
   line(sentences: Sentence[]): string;
-  note(note: Note, clock: Clock, trip: { vehicle: Vehicle; legs: Leg[] }): string;
+  note(note: Note, clock: Clock, trip: { vehicle: Vehicle; legs: Leg[]; analysis: Analysis }): string;
 };
 
 export function phrasesFor(t: TFunction, direction: "ltr" | "rtl"): Phrases {
@@ -59,17 +59,19 @@ export function phrasesFor(t: TFunction, direction: "ltr" | "rtl"): Phrases {
         : null;
     },
     line: (sentences) => sentences.map(sentence).join(" "),
-    note(note, clock, { vehicle, legs }) {
+    note(note, clock, { vehicle, legs, analysis }) {
       switch (note.kind) {
         case "reversal":
           return t("note.reversal", { time: note.timesMs.map(clock.time).join(", ") });
-        case "changeSides":
-          return note.legIndex === undefined
-            ? t(`note.changeSides.${note.side}`, { time: clock.time(note.atMs) })
-            : t(`note.changeAtStop.${note.side}`, {
-                time: clock.time(note.atMs),
-                place: name(legs[note.legIndex].from),
-              });
+        case "changeSides": {
+          const time = clock.time(note.atMs);
+          const change =
+            note.legIndex === undefined
+              ? t(`note.changeSides.${note.side}`, { time })
+              : t(`note.changeAtStop.${note.side}`, { time, place: name(legs[note.legIndex].from) });
+          // A rider who follows the headline is on that side already, and must not be sent off it.
+          return note.side === analysis.overallSide ? `${t("note.startOpposite")} ${change}` : change;
+        }
         case "glare":
         case "lowSun": {
           const glare = vehicle === "car" ? "note.driverGlare" : "note.glare";

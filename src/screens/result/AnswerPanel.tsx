@@ -34,7 +34,7 @@ export function AnswerPanel({ trip, advice }: { trip: Trip; advice: Advice }): R
   return (
     <Panel testID="answer">
       <View style={styles.lines}>
-        <Words look="headline" role="heading" testID="headline" aria-live="polite" maxFontSizeMultiplier={1.5}>
+        <Words look="headline" role="heading" testID="headline" aria-live="polite">
           {say.headline(analysis)}
         </Words>
         <Words testID="hint">{say.line(advice.hint)}</Words>

@@ -41,7 +41,7 @@ export function TripActions({ trip, advice, navigation }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", gap: 8, columnGap: 0 },
+  grid: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
   // Two to a row, or fewer where a long label needs it.
-  button: { minWidth: "48.7%", justifyContent: "flex-start" },
+  button: { flexGrow: 1, minWidth: "48.5%", justifyContent: "flex-start" },
 });

@@ -28,9 +28,7 @@ export function TripCard({ trip, texts, ref }: { trip: Trip; texts: SharedTexts;
         </Words>
       </View>
       <View>
-        <Words look="headline" maxFontSizeMultiplier={1.5}>
-          {texts.headline}
-        </Words>
+        <Words look="headline">{texts.headline}</Words>
         {texts.details.map((line, index) => (
           <Words key={index}>{line}</Words>
         ))}
