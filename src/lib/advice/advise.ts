@@ -41,11 +41,18 @@ const VEHICLE_DETAILS: Record<Vehicle, (facts: Facts) => { hint: Sentence[]; rea
     const minutes = Math.round(secondsOf(segments.filter((segment) => segment.covered)) / 60);
     return {
       hint: marked.side ? [{ key: `train.backwards.${otherSide(marked.side)}` }] : [],
-      reason: outcome.approximate ? [{ key: "train.mayReverse" }] : minutes > 0 ? [{ key: "train.tunnels", minutes }] : [],
+      reason: outcome.approximate
+        ? [{ key: "train.mayReverse" }]
+        : minutes > 0
+          ? [{ key: "train.tunnels", minutes }]
+          : [],
     };
   },
   car: ({ marked, driverSide }) => ({ hint: whereTheDriverIs(marked.side, driverSide), reason: [] }),
-  auto: ({ notes }) => ({ hint: [], reason: notes.some(({ kind }) => kind === "lowSun") ? [{ key: "auto.lowSun" }] : [] }),
+  auto: ({ notes }) => ({
+    hint: [],
+    reason: notes.some(({ kind }) => kind === "lowSun") ? [{ key: "auto.lowSun" }] : [],
+  }),
 };
 
 export function adviseRider(outcome: TripOutcome, trafficSide: Side | null): Advice {

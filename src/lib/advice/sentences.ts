@@ -19,9 +19,7 @@ export type SentenceKey =
   | `because.${"inward" | "otherRow" | "slant"}`;
 
 export type Sentence =
-  | { key: SentenceKey }
-  | { key: "train.tunnels"; minutes: number }
-  | { key: "shadierStill"; seatId: SeatId };
+  { key: SentenceKey } | { key: "train.tunnels"; minutes: number } | { key: "shadierStill"; seatId: SeatId };
 
 type SeatPlace = Pick<Seat, "side" | "outer">;
 
@@ -44,7 +42,9 @@ export function legHint(vehicle: Vehicle, verdict: LegVerdict, trafficSide: Side
   if (verdict.nightOnly) return [{ key: "take.any" }];
   const choice: SideChoice = verdict.recommendedSide;
   const side = choice === "either" ? null : choice;
-  const hint = [vehicle === "car" && !side ? { key: "take.anyRear" as const } : takeSeat(vehicle, { side, outer: true })];
+  const hint = [
+    vehicle === "car" && !side ? { key: "take.anyRear" as const } : takeSeat(vehicle, { side, outer: true }),
+  ];
   if (vehicle === "car") hint.push(...whereTheDriverIs(side, trafficSide && otherSide(trafficSide)));
   return hint;
 }

@@ -1,7 +1,8 @@
 import type { BySide, Side, TimedLeg } from "../../types/trip";
 import { judgeSides, otherSide, sumBySide, sunlitSide } from "../trip/verdict";
 
-const MIN_SUNNY_SEC = 15 * 60;
+/** Fifteen minutes cut into segments can add up to a hair less. */
+const MIN_SUNNY_SEC = 15 * 60 - 0.001;
 
 /** From `atMs` on, `side` is the shadier one. `legIndex` names the leg that starts there, at a stop. */
 export type SideChange = { atMs: number; side: Side; legIndex?: number };
@@ -35,7 +36,10 @@ export function changeOnTheWay(legs: TimedLeg[]): SideChange | null {
       const side = otherSide(lit);
       // The best moment is one at which the sun arrives on the side that the rider then leaves.
       if (secondsBefore[side] >= MIN_SUNNY_SEC && seconds[lit] - secondsBefore[lit] >= MIN_SUNNY_SEC) {
-        const weightsAfter: BySide = { left: weights.left - weightsBefore.left, right: weights.right - weightsBefore.right };
+        const weightsAfter: BySide = {
+          left: weights.left - weightsBefore.left,
+          right: weights.right - weightsBefore.right,
+        };
         const saving = Math.min(weights.left, weights.right) - weightsBefore[lit] - weightsAfter[side];
         if (saving > bestSaving && judgeSides(weightsBefore).side === lit && judgeSides(weightsAfter).side === side) {
           best = { atMs: segment.startMs, side };

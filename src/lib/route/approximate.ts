@@ -22,12 +22,12 @@ export function straightPath(itinerary: Itinerary<Position>): RoutePath {
 /** The outward path run backwards. It is approximate because one-way roads make the real way back differ. */
 export function backwardsPath(outward: RoutePath): RoutePath {
   const legs = outward.legs.map((leg) => {
-    const last = leg.points.length - 1;
+    const fromEnd = (index: number): number => Math.max(0, leg.points.length - 1 - index);
     return {
       ...leg,
       points: [...leg.points].reverse(),
       pieceDurationsSec: leg.pieceDurationsSec && [...leg.pieceDurationsSec].reverse(),
-      tunnels: leg.tunnels?.map(([from, to]): [number, number] => [last - to, last - from]).reverse(),
+      tunnels: leg.tunnels?.map(([from, to]): [number, number] => [fromEnd(to), fromEnd(from)]).reverse(),
     };
   });
   return { approximate: true, legs: legs.reverse() };

@@ -19,7 +19,7 @@ export function plotCourse(path: RoutePath, vehicle: Vehicle): Course {
   for (const pathLeg of path.legs) {
     const pieces = measurePieces(pathLeg);
     const first = stretches.length;
-    stretches = stretches.concat(cutIntoStretches(pieces, durationSec));
+    stretches = stretches.concat(cutIntoStretches(pieces, durationSec, stretches[first - 1]));
     legs.push({ ...pieces.leg, startSec: durationSec, range: [first, stretches.length] });
     durationSec += pathLeg.durationSec;
   }

@@ -1,8 +1,10 @@
 import { RAD, signedDeg } from "../angles";
 import type { Pieces } from "./pieces";
 
-// Both sit a hair under the spec's 60 s and 1 km, so that rounding cannot carry a stretch past them.
-const MAX_SECONDS = 60 - 1e-9;
+const MAX_SECONDS = 60;
+/** Time over the limit by less than this is rounding, and cutting it off would leave an empty stretch. */
+const CUT_PAST_SECONDS = MAX_SECONDS + 1e-7;
+/** A hair under the spec's 1 km, so that rounding cannot carry a stretch past it. */
 const MAX_METRES = 1000 - 0.01;
 const COS_MAX_SWING = Math.cos(10 * RAD);
 
@@ -25,7 +27,7 @@ export type Stretch = {
 };
 
 /** Cuts at the time and length limits, where the heading has swung, and at tunnel mouths. */
-export function cutIntoStretches(pieces: Pieces, legStartSec: number): Stretch[] {
+export function cutIntoStretches(pieces: Pieces, legStartSec: number, before?: Stretch): Stretch[] {
   const { leg, eastM, northM, lengthM, pace, secondsPerPace, covered } = pieces;
   const { points } = leg;
   const count = lengthM.length;
@@ -36,9 +38,9 @@ export function cutIntoStretches(pieces: Pieces, legStartSec: number): Stretch[]
   let pieceLeft = 1;
   let startSec = legStartSec;
   let { lat, lng } = points[0];
-  // A vehicle that stands still keeps its heading; north serves only a leg that never moves.
-  let east = 0;
-  let north = 1;
+  // A vehicle that stands still keeps its heading; north serves only a trip that has not moved yet.
+  let east = before?.east ?? 0;
+  let north = before?.north ?? 1;
 
   while (piece < count) {
     const inTunnel = covered[piece];
@@ -62,7 +64,7 @@ export function cutIntoStretches(pieces: Pieces, legStartSec: number): Stretch[]
 
       const duration = pace[piece] * secondsPerPace;
       let share = pieceLeft;
-      if (seconds + duration * share > MAX_SECONDS) share = (MAX_SECONDS - seconds) / duration;
+      if (seconds + duration * share > CUT_PAST_SECONDS) share = Math.max(0, MAX_SECONDS - seconds) / duration;
       if (metres + length * share > MAX_METRES) share = (MAX_METRES - metres) / length;
       seconds += duration * share;
       metres += length * share;
@@ -86,7 +88,7 @@ export function cutIntoStretches(pieces: Pieces, legStartSec: number): Stretch[]
     const endLng = signedDeg(from.lng + signedDeg(to.lng - from.lng) * (1 - pieceLeft));
     stretches.push({
       startSec,
-      durationSec: seconds,
+      durationSec: seconds < MAX_SECONDS ? seconds : MAX_SECONDS,
       distanceM: metres,
       east,
       north,

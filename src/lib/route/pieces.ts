@@ -8,6 +8,8 @@ const FLAT_DEG = 0.1;
 const SUBDIVISION_METRES = 2000;
 /** How far a first-order step from a known cosine may reach and keep that accuracy. */
 const COSINE_REACH_RAD = 0.001;
+/** Dividing by less could give Infinity, and a leg that is never cut to its end. */
+const LEAST_TOTAL = 1e-9;
 
 /** A leg measured piece by piece, where piece `i` runs from point `i` to point `i + 1`. */
 export type Pieces = {
@@ -60,7 +62,7 @@ function shareDuration(leg: PathLeg, lengthM: Float64Array): Pick<Pieces, "pace"
   for (const pace of [times, lengthM]) {
     let total = 0;
     for (let i = 0; i < pace.length; i++) total += pace[i];
-    if (total > 0) return { pace, secondsPerPace: leg.durationSec / total };
+    if (total > LEAST_TOTAL) return { pace, secondsPerPace: leg.durationSec / total };
   }
   return { pace: new Float64Array(lengthM.length).fill(1), secondsPerPace: leg.durationSec / lengthM.length };
 }
@@ -90,6 +92,7 @@ function withShortPieces(leg: PathLeg): PathLeg {
     newIndex.push(points.push(to) - 1);
     if (times) for (let part = 0; part < parts; part++) pieceDurationsSec.push(times[i - 1] / parts);
   }
-  const tunnels = leg.tunnels?.map(([from, to]): [number, number] => [newIndex[from], newIndex[to]]);
+  const moved = (index: number): number => newIndex[Math.floor(index)] ?? points.length - 1;
+  const tunnels = leg.tunnels?.map(([from, to]): [number, number] => [moved(from), moved(to)]);
   return { ...leg, points, pieceDurationsSec, tunnels };
 }

@@ -43,6 +43,16 @@ function doublesBack(stretches: Stretch[], index: number, earliest: number): boo
   return false;
 }
 
+/** Whether the train runs backwards as it sets off on a stretch, or does once it has hopped tracks. */
+export function leavesReversed(stretches: Stretch[], reversals: number[], first: number): boolean {
+  let underWay = first;
+  for (let gap = 0; underWay < stretches.length - 1; underWay++) {
+    gap += stretches[underWay].distanceM;
+    if (gap > HOP_METRES) break;
+  }
+  return reversals.filter((index) => index <= underWay).length % 2 === 1;
+}
+
 /** The carriage does not turn round, so from each reversal on its front points against the travel. */
 export function keepCarriageFacing(stretches: Stretch[], reversals: number[]): void {
   for (let pair = 0; pair < reversals.length; pair += 2) {

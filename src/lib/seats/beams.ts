@@ -25,8 +25,9 @@ export function gatherBeams(segments: Segment[]): Beam[] {
   }
 
   return Array.from(cells.values(), ({ left, right, angleSum, elevationSum }) => {
-    const angle = (angleSum / (left + right)) * RAD;
-    const elevation = (elevationSum / (left + right)) * RAD;
+    // A mean can round past its limit, which would point the beam at the wrong wall.
+    const angle = Math.min(180, angleSum / (left + right)) * RAD;
+    const elevation = Math.min(90, elevationSum / (left + right)) * RAD;
     const level = Math.cos(elevation);
     return { x: level * Math.sin(angle), y: level * Math.cos(angle), z: Math.sin(elevation), seconds: { left, right } };
   });

@@ -8,7 +8,8 @@ type Point = [x: number, y: number, z: number];
 export const BUS_ROWS = ["front", "middle", "back"] as const;
 export type BusRow = (typeof BUS_ROWS)[number];
 type TrainSeatId = `${Side}-${"window" | "aisle"}`;
-export type SeatId = `${BusRow}-${TrainSeatId}` | TrainSeatId | `front-${Side}` | `rear-${Side | "middle"}` | Side | "middle";
+export type SeatId =
+  `${BusRow}-${TrainSeatId}` | TrainSeatId | `front-${Side}` | `rear-${Side | "middle"}` | Side | "middle";
 
 export type Seat = {
   id: SeatId;
@@ -131,7 +132,11 @@ export const CABINS: Record<Vehicle, Cabin> = {
     backOpening: { x: [-0.3, 0.3], z: [0.9, 1.1] },
     roofOpenings: [],
     seatBacks: { height: 0.75, y: [0.7, -0.25] },
-    seats: [seat("left", -0.4, 0, "back", true), seat("middle", 0, 0, "back", false), seat("right", 0.4, 0, "back", true)],
+    seats: [
+      seat("left", -0.4, 0, "back", true),
+      seat("middle", 0, 0, "back", false),
+      seat("right", 0.4, 0, "back", true),
+    ],
     rider: riderPoints(1.08, 0.52),
   },
 };

@@ -1,5 +1,6 @@
 import type { Analysis, LegVerdict, RoutePath, SeatSun, TimedLeg, Vehicle } from "../../types/trip";
 import { plotCourse } from "../route/course";
+import { leavesReversed } from "../route/reversals";
 import { CABINS } from "../seats/cabins";
 import { sunPerSeat } from "../seats/rays";
 import { timeCourse } from "./segments";
@@ -25,7 +26,7 @@ export function analyseTrip(path: RoutePath, timing: TripTiming): TripOutcome {
 
   const perLeg = legs.map((leg) => {
     const [firstStretch] = course.legs[leg.index].range;
-    return judgeLeg(leg, course.reversals.filter((index) => index <= firstStretch).length % 2 === 1);
+    return judgeLeg(leg, leavesReversed(course.stretches, course.reversals, firstStretch));
   });
 
   return {
