@@ -1,7 +1,8 @@
 import "./pluralRules";
 import { getLocales } from "expo-localization";
 import { createInstance } from "i18next";
-import { initReactI18next, useTranslation } from "react-i18next";
+import { initReactI18next } from "react-i18next";
+import { create } from "zustand";
 import { firstSpoken, LANGUAGES, type Language, type Texts } from "./languages";
 import en from "./locales/en.json";
 
@@ -24,6 +25,10 @@ void i18n.use(initReactI18next).init({
 
 const englishLocale = `en-${getLocales().find(({ languageCode }) => languageCode === "en")?.regionCode ?? "GB"}`;
 
+// Every piece of text asks for the language, and useTranslation costs too much for that.
+const useSpoken = create<Language>(() => "en");
+i18n.on("languageChanged", (language) => useSpoken.setState(language as Language, true));
+
 let latestChoice: Language = "en";
 
 /** Switches every screen to a language code, or to the device's language for any other value. */
@@ -42,7 +47,7 @@ export function dateLocaleOf(language: Language): string {
 }
 
 export function useLanguage(): { language: Language; direction: "ltr" | "rtl"; joined: boolean } {
-  const language = useTranslation().i18n.language as Language;
+  const language = useSpoken();
   const { rightToLeft, joined = false } = LANGUAGES[language];
   return { language, direction: rightToLeft ? "rtl" : "ltr", joined };
 }

@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement } from "react";
+import { useCallback, useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { ScrollView } from "react-native";
 import { ActionButton } from "../../components/ActionButton";
@@ -33,16 +33,19 @@ export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactElement {
     if (itinerary) navigation.navigate("Result", { request: newRequest(itinerary, draftDeparture(draft, Date.now())) });
   }
 
-  async function reuse({ request: earlier }: RecentSearch): Promise<void> {
-    fillDraft(earlier);
-    page.current?.scrollTo({ y: 0 });
-    const filled = useDraft.getState();
-    // The rider may have moved on during the health check.
-    if ((await relay.isUp()) || useDraft.getState() !== filled || !navigation.isFocused()) return;
-    const request = newRequest(earlier, draftDeparture(filled, Date.now()));
-    if (await prepareFromCache(request)) navigation.navigate("Result", { request });
-    else notify(t("route.offline"));
-  }
+  const reuse = useCallback(
+    async ({ request: earlier }: RecentSearch): Promise<void> => {
+      fillDraft(earlier);
+      page.current?.scrollTo({ y: 0 });
+      const filled = useDraft.getState();
+      // The rider may have moved on during the health check.
+      if ((await relay.isUp()) || useDraft.getState() !== filled || !navigation.isFocused()) return;
+      const request = newRequest(earlier, draftDeparture(filled, Date.now()));
+      if (await prepareFromCache(request)) navigation.navigate("Result", { request });
+      else notify(t("route.offline"));
+    },
+    [navigation, t],
+  );
 
   return (
     <Page ref={page}>
@@ -50,7 +53,7 @@ export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactElement {
       <JourneyPanel />
       {clash && <Trouble text={t(clash === "ends" ? "home.sameEnds" : "home.sameNeighbours")} />}
       <ActionButton kind="solid" label={t("home.analyse")} disabled={!itinerary || clash !== null} onPress={analyse} />
-      <RecentTrips onReuse={(recent) => void reuse(recent)} />
+      <RecentTrips onReuse={reuse} />
       <PlaceSearchSheet
         {...search}
         onClose={closeSearch}

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, useDeferredValue, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import ReanimatedSwipeable from "react-native-gesture-handler/ReanimatedSwipeable";
@@ -22,7 +22,8 @@ type Props = { onReuse: (recent: RecentSearch) => void };
 
 export function RecentTrips({ onReuse }: Props): ReactElement {
   const { t } = useTranslation();
-  const recents = useRecents((state) => state.recents);
+  // A search adds its row just as Result opens, and Result must not wait for it.
+  const recents = useDeferredValue(useRecents((state) => state.recents));
   if (recents.length === 0) {
     return (
       <Panel label={t("recents.title")}>
@@ -40,7 +41,11 @@ export function RecentTrips({ onReuse }: Props): ReactElement {
   );
 }
 
-function RecentRow({ recent, divided, onReuse }: Props & { recent: RecentSearch; divided: boolean }): ReactElement {
+const RecentRow = memo(function RecentRow({
+  recent,
+  divided,
+  onReuse,
+}: Props & { recent: RecentSearch; divided: boolean }): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const say = usePhrases();
@@ -88,7 +93,7 @@ function RecentRow({ recent, divided, onReuse }: Props & { recent: RecentSearch;
       </ReanimatedSwipeable>
     </Direction>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { padding: 0, gap: 0, overflow: "hidden" },

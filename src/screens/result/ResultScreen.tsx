@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { BelowTheFold } from "../../components/BelowTheFold";
 import { DepartureField } from "../../components/DepartureField";
 import { Page } from "../../components/Page";
 import { Panel } from "../../components/Panel";
@@ -34,22 +35,24 @@ function Answer({ trip, cached, navigation }: AnswerProps): ReactElement {
     <Page>
       <TripHeading trip={trip} cached={cached} />
       <AnswerPanel trip={trip} advice={advice} />
-      <Panel label={t("result.when")}>
-        <DepartureField
-          origin={trip.request.origin}
-          utcMs={trip.departureMs}
-          onChange={(utcMs) => navigation.setParams({ request: leavingAt(trip.request, utcMs) })}
-        />
-        {/* The headline has scrolled away by now, and a new time must be seen to change the answer. */}
-        <Words look="strong" tone="accent">
-          {[say.side(overallSide, nightOnly), t("result.score", { score: Math.round(overallScore) })].join(DOT)}
+      <BelowTheFold>
+        <Panel label={t("result.when")}>
+          <DepartureField
+            origin={trip.request.origin}
+            utcMs={trip.departureMs}
+            onChange={(utcMs) => navigation.setParams({ request: leavingAt(trip.request, utcMs) })}
+          />
+          {/* The headline has scrolled away by now, and a new time must be seen to change the answer. */}
+          <Words look="strong" tone="accent">
+            {[say.side(overallSide, nightOnly), t("result.score", { score: Math.round(overallScore) })].join(DOT)}
+          </Words>
+        </Panel>
+        <TripActions trip={trip} advice={advice} navigation={navigation} />
+        {trip.legs.length > 1 && <LegPanels trip={trip} />}
+        <Words look="small" tone="faintInk" centred>
+          {t("app.credit")}
         </Words>
-      </Panel>
-      <TripActions trip={trip} advice={advice} navigation={navigation} />
-      {trip.legs.length > 1 && <LegPanels trip={trip} />}
-      <Words look="small" tone="faintInk" centred>
-        {t("app.credit")}
-      </Words>
+      </BelowTheFold>
     </Page>
   );
 }
