@@ -84,5 +84,5 @@ const styles = StyleSheet.create({
   value: { flex: 1, paddingVertical: 8 },
   opener: { flex: 1, flexDirection: "row", alignItems: "center", gap: 8 },
   // Not quite 0: Android's screen reader skips a view that is wholly transparent.
-  unseen: { width: "100%", height: "100%", opacity: 0.01, fontSize: 16 },
+  unseen: { width: "100%", height: "100%", opacity: Platform.OS === "android" ? 0.01 : 0, fontSize: 16 },
 });
