@@ -44,7 +44,10 @@ const config: ExpoConfig = {
         motionUsagePermission: false,
       },
     ],
-    ["react-native-maps", { androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_KEY, iosGoogleMapsApiKey: GOOGLE_MAPS_IOS_KEY }],
+    [
+      "react-native-maps",
+      { androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_KEY, iosGoogleMapsApiKey: GOOGLE_MAPS_IOS_KEY },
+    ],
   ],
   extra: {
     relayUrl: RELAY_URL?.replace(/\/+$/, "") ?? "",

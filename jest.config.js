@@ -9,7 +9,8 @@ const phone = (platform) => ({
   setupFiles: ["react-native-gesture-handler/jestSetup"],
   setupFilesAfterEnv: ["<rootDir>/testing/phoneMocks.tsx"],
   moduleNameMapper: {
-    "^react-native-gesture-handler/ReanimatedSwipeable$": "react-native-gesture-handler/src/components/ReanimatedSwipeable",
+    "^react-native-gesture-handler/ReanimatedSwipeable$":
+      "react-native-gesture-handler/src/components/ReanimatedSwipeable",
   },
   transformIgnorePatterns: [`/node_modules/(?!${REACT_NATIVE}|${ES_MODULES})`],
 });
@@ -20,7 +21,10 @@ module.exports = {
     {
       displayName: "node",
       testEnvironment: "node",
-      testMatch: ["<rootDir>/*.test.ts", "<rootDir>/{relay,src/lib,src/time,src/i18n,src/services,src/screens}/**/*.test.ts"],
+      testMatch: [
+        "<rootDir>/*.test.ts",
+        "<rootDir>/{relay,src/lib,src/time,src/i18n,src/services,src/screens}/**/*.test.ts",
+      ],
       transform: { "\\.(ts|m?js)$": "babel-jest" },
       transformIgnorePatterns: [`/node_modules/(?!${ES_MODULES}|expo/virtual)`],
     },

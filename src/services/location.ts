@@ -1,4 +1,9 @@
-import { Accuracy, getCurrentPositionAsync, hasServicesEnabledAsync, requestForegroundPermissionsAsync } from "expo-location";
+import {
+  Accuracy,
+  getCurrentPositionAsync,
+  hasServicesEnabledAsync,
+  requestForegroundPermissionsAsync,
+} from "expo-location";
 import type { Position } from "../types/trip";
 
 const FIX_TIMEOUT_MS = 15_000;

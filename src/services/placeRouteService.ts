@@ -11,5 +11,11 @@ export type CallOptions = { language?: string; signal?: AbortSignal };
 export interface PlaceRouteService {
   suggest(text: string, options?: CallOptions): Promise<Reply<Place[]>>;
   reverse(lat: number, lng: number, options?: CallOptions): Promise<Reply<Place>>;
-  route(origin: Place, stops: Place[], destination: Place, vehicle: Vehicle, options?: CallOptions): Promise<Reply<RoutePath>>;
+  route(
+    origin: Place,
+    stops: Place[],
+    destination: Place,
+    vehicle: Vehicle,
+    options?: CallOptions,
+  ): Promise<Reply<RoutePath>>;
 }

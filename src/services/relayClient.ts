@@ -1,7 +1,8 @@
 import { create, isAxiosError } from "axios";
 import * as v from "valibot";
+import { isKnownZone } from "../time/zones";
 import { failureSchema, reverseReplySchema, routePathSchema, suggestReplySchema, type Schema } from "../types/messages";
-import type { Position } from "../types/trip";
+import type { Place, Position } from "../types/trip";
 import type { PlaceRouteService, Problem, Reply } from "./placeRouteService";
 
 const CALL_TIMEOUT_MS = 10_000;
@@ -12,6 +13,9 @@ export type RelayClient = PlaceRouteService & { isUp(): Promise<boolean> };
 
 /** Names stay on the device; a route needs only positions. */
 const positionOf = ({ lat, lng }: Position): Position => ({ lat, lng });
+
+/** No time can be shown in a zone that is newer than the device's list. */
+const isUsable = ({ timeZone }: Place): boolean => isKnownZone(timeZone);
 
 export function relayClientAt(address: string, timeout: number = CALL_TIMEOUT_MS): RelayClient {
   const http = create({ baseURL: `${address}/api`, timeout, transitional: { clarifyTimeoutError: true } });
@@ -27,14 +31,20 @@ export function relayClientAt(address: string, timeout: number = CALL_TIMEOUT_MS
   return {
     async suggest(text, { language, signal } = {}) {
       const reply = await call("/suggest", { text, language }, suggestReplySchema, signal);
-      return reply.data ? { data: reply.data.places } : reply;
+      return reply.data ? { data: reply.data.places.filter(isUsable) } : reply;
     },
     async reverse(lat, lng, { language, signal } = {}) {
       const reply = await call("/reverse", { lat, lng, language }, reverseReplySchema, signal);
-      return reply.data ? { data: reply.data.place } : reply;
+      if (!reply.data) return reply;
+      return isUsable(reply.data.place) ? { data: reply.data.place } : { problem: "unavailable" };
     },
     async route(origin, stops, destination, vehicle, { signal } = {}) {
-      const body = { origin: positionOf(origin), stops: stops.map(positionOf), destination: positionOf(destination), vehicle };
+      const body = {
+        origin: positionOf(origin),
+        stops: stops.map(positionOf),
+        destination: positionOf(destination),
+        vehicle,
+      };
       const reply = await call("/route", body, routePathSchema, signal);
       return reply.data && reply.data.legs.length !== stops.length + 1 ? { problem: "no-route" } : reply;
     },

@@ -3,7 +3,12 @@ import { adviseRider, analyseTrip, placesInOrder, trafficSideFor, type Advice, t
 import type { Leg, RoutePath, Side, TripRequest } from "../types/trip";
 import { usePreference } from "./preferences";
 
-export type Trip = Omit<TripOutcome, "legs"> & { request: TripRequest; legs: Leg[]; departureMs: number; arrivalMs: number };
+export type Trip = Omit<TripOutcome, "legs"> & {
+  request: TripRequest;
+  legs: Leg[];
+  departureMs: number;
+  arrivalMs: number;
+};
 
 /** The screens of one trip share its request, and so its analysis. */
 const analysed = new WeakMap<TripRequest, { path: RoutePath; trip: Trip }>();

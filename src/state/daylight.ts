@@ -23,7 +23,11 @@ function daylightAt(place: Place, utcMs: number): DaylightCache {
   const known = days.find((day) => day.key === key);
   if (known) return known;
   const { sunriseMs, sunsetMs } = sunEventsBetween(fromMs, toMs, place);
-  return { key, sunrise: sunriseMs === null ? null : isoOf(sunriseMs), sunset: sunsetMs === null ? null : isoOf(sunsetMs) };
+  return {
+    key,
+    sunrise: sunriseMs === null ? null : isoOf(sunriseMs),
+    sunset: sunsetMs === null ? null : isoOf(sunsetMs),
+  };
 }
 
 /** Sunrise and sunset on the place's own date at an instant. */

@@ -15,7 +15,13 @@ export type Draft = {
 /** A number is a stop's index; one past the last adds a stop. */
 export type PlaceSlot = "origin" | "destination" | number;
 
-export const useDraft = create<Draft>(() => ({ origin: null, stops: [], destination: null, vehicle: "bus", typedTime: null }));
+export const useDraft = create<Draft>(() => ({
+  origin: null,
+  stops: [],
+  destination: null,
+  vehicle: "bus",
+  typedTime: null,
+}));
 
 export function resetDraft(): void {
   useDraft.setState(useDraft.getInitialState());

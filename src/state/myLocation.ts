@@ -23,9 +23,11 @@ export function useMyLocation(): { status: Status | null; locate: () => void } {
     setLast({ status: "finding", origin });
     const fix = await findRider();
     if (typeof fix === "string") return setLast({ status: fix, origin });
+    // A place chosen by hand in the meantime wins, and then the position need not leave the device.
+    const overtaken = (): boolean => useDraft.getState().origin !== origin;
+    if (overtaken()) return setLast(null);
     const { data } = await relay.reverse(fix.lat, fix.lng, { language: i18n.language });
-    // A place chosen by hand in the meantime wins.
-    if (useDraft.getState().origin !== origin) return setLast(null);
+    if (overtaken()) return setLast(null);
     const place = data ? { ...data, ...fix } : unnamedPlace(fix);
     setPlace("origin", place);
     setLast(data ? null : { status: "unnamed", origin: place });

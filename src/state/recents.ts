@@ -45,16 +45,23 @@ export async function cachedPathFor(itinerary: Itinerary): Promise<RoutePath | n
   return recent ? loadPath(recent) : null;
 }
 
+/** After a failure the list is read again, so that nothing looks gone while the device still holds it. */
+async function persistRemoval(remove: () => Promise<void>): Promise<boolean> {
+  const removed = await persist(remove);
+  if (!removed) await writesSettled().then(restoreRecents);
+  return removed;
+}
+
 export function forgetTrip(id: string): void {
   useRecents.setState(({ recents }) => ({ recents: recents.filter((recent) => recent.id !== id) }));
-  void persist(() => removeRecents([id]));
+  void persistRemoval(() => removeRecents([id]));
 }
 
 export function forgetAllTrips(): Promise<boolean> {
   useRecents.setState({ recents: [] });
   forgetDaylight();
   queryClient.clear();
-  return persist(async () => {
+  return persistRemoval(async () => {
     await removeAllTrips();
     forgetSharedImage();
   });

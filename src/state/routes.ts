@@ -23,7 +23,11 @@ function outwardRouteBackwards(outwardId: string | undefined): Reply<FoundRoute>
   return outward ? { data: { path: backwardsPath(outward.path), cached: true } } : null;
 }
 
-async function fetchRoute(request: TripRequest, outwardId: string | undefined, signal: AbortSignal): Promise<Reply<FoundRoute>> {
+async function fetchRoute(
+  request: TripRequest,
+  outwardId: string | undefined,
+  signal: AbortSignal,
+): Promise<Reply<FoundRoute>> {
   const reply = await relay.route(request.origin, request.stops, request.destination, request.vehicle, { signal });
   if (reply.data) {
     rememberTrip(request, reply.data);
@@ -34,7 +38,10 @@ async function fetchRoute(request: TripRequest, outwardId: string | undefined, s
 }
 
 /** The route is fetched once for a request's id, whatever its time and however many screens ask. */
-export function useFoundRoute(request: TripRequest, outwardId?: string): { reply?: Reply<FoundRoute>; retry: () => void } {
+export function useFoundRoute(
+  request: TripRequest,
+  outwardId?: string,
+): { reply?: Reply<FoundRoute>; retry: () => void } {
   const { data, isFetching, refetch } = useQuery({
     queryKey: keyOf(request.id),
     queryFn: ({ signal }) => fetchRoute(request, outwardId, signal),

@@ -15,7 +15,10 @@ export function usePhrases(): Phrases {
 export function useClock(zone: string, departureMs: number): Clock {
   const { language } = useLanguage();
   const timeFormat = usePreference("timeFormat");
-  return useMemo(() => clockFor(dateLocaleOf(language), timeFormat, zone, departureMs), [language, timeFormat, zone, departureMs]);
+  return useMemo(
+    () => clockFor(dateLocaleOf(language), timeFormat, zone, departureMs),
+    [language, timeFormat, zone, departureMs],
+  );
 }
 
 /** A trip's times are all on its origin's clock. */

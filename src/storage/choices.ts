@@ -6,11 +6,13 @@ import { encodeRecord, readRecord, writeRecord } from "./records";
 const orUnset = <T>(schema: Schema<T>): Schema<T | undefined> => v.fallback(v.optional(schema), undefined);
 
 /** Only what the rider chose is stored, so the rest follows the device. A bad value costs only itself. */
-const choicesSchema = v.partial(v.object({
-  language: orUnset(v.string()),
-  trafficSide: orUnset(v.picklist(["auto", "left", "right"])),
-  timeFormat: orUnset(v.picklist(["h12", "h24"])),
-}));
+const choicesSchema = v.partial(
+  v.object({
+    language: orUnset(v.string()),
+    trafficSide: orUnset(v.picklist(["auto", "left", "right"])),
+    timeFormat: orUnset(v.picklist(["h12", "h24"])),
+  }),
+);
 
 export async function loadChoices(): Promise<Partial<Settings>> {
   const reading = await readRecord("settings", choicesSchema);

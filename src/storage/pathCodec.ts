@@ -22,7 +22,8 @@ const packedPathSchema = v.object({
 });
 type PackedPath = v.InferOutput<typeof packedPathSchema>;
 
-const inPairs = (times: number[]): number[][] => times.flatMap((time, i) => (i % 2 ? [] : [[time, times[i + 1] ?? time]]));
+const inPairs = (times: number[]): number[][] =>
+  times.flatMap((time, i) => (i % 2 ? [] : [[time, times[i + 1] ?? time]]));
 
 export function packPath({ approximate, legs }: RoutePath): PackedPath {
   return {
@@ -40,7 +41,11 @@ function unpackPath({ approximate, legs }: PackedPath): RoutePath {
     approximate,
     legs: legs.map(({ shape, times, ...rest }) => {
       const points = decode(shape, POSITION_DECIMALS).map(([lat, lng]) => ({ lat, lng }));
-      const pieceDurationsSec = times ? decode(times, TIME_DECIMALS).flat().slice(0, points.length - 1) : undefined;
+      const pieceDurationsSec = times
+        ? decode(times, TIME_DECIMALS)
+            .flat()
+            .slice(0, points.length - 1)
+        : undefined;
       return { ...rest, points, pieceDurationsSec };
     }),
   });

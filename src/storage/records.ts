@@ -11,7 +11,10 @@ export type Migration = (data: unknown, key: RecordKey) => unknown;
 const MIGRATIONS: Migration[] = [];
 const FORMAT = MIGRATIONS.length + 1;
 
-const envelopeSchema = v.object({ format: v.pipe(v.number(), v.integer(), v.minValue(1)), data: v.optional(v.unknown()) });
+const envelopeSchema = v.object({
+  format: v.pipe(v.number(), v.integer(), v.minValue(1)),
+  data: v.optional(v.unknown()),
+});
 
 /** "unreadable" is the device's failure, which may pass; "damaged" is the record's own. */
 export type Reading<T> = { status: "ok"; data: T } | { status: "missing" | "damaged" | "newer" | "unreadable" };

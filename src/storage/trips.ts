@@ -10,8 +10,14 @@ import { encodeRecord, listRecords, readRecord, removeRecords, writeRecord, type
 const PATHS_BUDGET_BYTES = 3_800_000;
 const MAX_PATH_BYTES = 1_800_000;
 
-const instant = v.pipe(v.string(), v.check((text) => !Number.isNaN(Date.parse(text))));
-const place = v.pipe(placeSchema, v.check(({ timeZone }) => isKnownZone(timeZone)));
+const instant = v.pipe(
+  v.string(),
+  v.check((text) => !Number.isNaN(Date.parse(text))),
+);
+const place = v.pipe(
+  placeSchema,
+  v.check(({ timeZone }) => isKnownZone(timeZone)),
+);
 const recentSchema: Schema<RecentSearch> = v.object({
   id: v.string(),
   request: v.object({

@@ -1,0 +1,66 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import { Platform, processColor } from "react-native";
+import { constants } from "../../../testing/device";
+import { launch, plan, tap } from "../../../testing/phoneRider";
+import { FIXED_PLACES } from "../../services/standIn";
+import { DAY } from "../../theme/palette";
+
+const { kochi, thrissur } = FIXED_PLACES;
+// North, then south: the morning sun is on the right, then on the left.
+const THERE_AND_BACK = { stops: [thrissur], destination: { ...kochi, id: "port", name: "Port", lng: 76.2 } };
+
+const propsOf = (type) => screen.UNSAFE_queryAllByType(type).map(({ props }) => props);
+const expectChosen = (text) => expect(screen.getByTestId("chosen-segment")).toHaveTextContent(text);
+
+async function openMap(keyFor, trip = THERE_AND_BACK) {
+  constants.expoConfig.extra = { hasMapKey: { [keyFor]: true } };
+  await launch();
+  await plan(trip);
+  await tap("Map");
+}
+
+describe("with a map key", () => {
+  test("Google's map shows the legend's colours and a marker at each place", async () => {
+    await openMap(Platform.OS);
+    expect(propsOf("MapView")).toMatchObject([{ provider: "google" }]);
+    expect(propsOf("Polyline").map(({ strokeColor }) => strokeColor)).toEqual([DAY.light.right, DAY.light.left]);
+    expect(propsOf("Marker")).toMatchObject([
+      { title: "Kochi", description: "Start", coordinate: { latitude: kochi.lat, longitude: kochi.lng } },
+      { title: "Thrissur", description: "Stop 1" },
+      { title: "Port", description: "End" },
+    ]);
+  });
+
+  test("a night trip is grey", async () => {
+    await openMap(Platform.OS, { typedTime: "2027-03-20T21:00" });
+    expect(propsOf("Polyline")).toMatchObject([{ strokeColor: DAY.light.none_night }]);
+  });
+
+  test("a tap shows that segment's time and side", async () => {
+    await openMap(Platform.OS);
+    const tapAt = (latitude, longitude) =>
+      fireEvent.press(screen.UNSAFE_getByType("MapView"), { nativeEvent: { coordinate: { latitude, longitude } } });
+    tapAt(kochi.lat, kochi.lng);
+    expectChosen(/^Sun on the right08:00:00 to 08:0[01]:\d\d$/);
+    tapAt(10.24, 76.204);
+    expectChosen(/^Sun on the left10:1\d:\d\d to 10:1\d:\d\d$/);
+  });
+});
+
+describe("with a key only for the other platform", () => {
+  beforeEach(() => openMap(Platform.OS === "ios" ? "android" : "ios"));
+
+  test("the route is drawn without Google's map", () => {
+    expect(propsOf("MapView")).toEqual([]);
+    for (const light of ["left", "right"]) {
+      expect(screen.getByTestId(`line-${light}`).props.stroke.payload).toBe(processColor(DAY.light[light]));
+    }
+    for (const kind of ["start", "stop", "end"]) expect(screen.getByTestId(`pin-${kind}`)).toBeOnTheScreen();
+  });
+
+  test("a tap shows that segment's time and side", () => {
+    const { cx, cy } = screen.getByTestId("pin-start").props;
+    fireEvent.press(screen.getByLabelText(/^Map of the route/), { nativeEvent: { locationX: cx, locationY: cy } });
+    expectChosen(/^Sun on the right08:00:00 to /);
+  });
+});
