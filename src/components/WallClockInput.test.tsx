@@ -70,8 +70,7 @@ if (Platform.OS === "android") {
     expectText("The clocks go forward then, so the trip leaves at 03:30.");
   });
 
-  // Known fault: the time dialog opens on the old day, in the origin's zone.
-  test.failing("a time that was skipped on the old day is kept on the new one", async () => {
+  test("a time that was skipped on the old day is kept on the new one", async () => {
     fill({ origin: berlin, typedTime: "2027-03-28T08:00" });
     await chooseTime("2027-03-29", "02:30");
     expect(button(/29 Mar.*02:30/)).toBeOnTheScreen();

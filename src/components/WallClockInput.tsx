@@ -29,10 +29,13 @@ export function WallClockInput({ label, utcMs, zone, onChange }: WallClockProps)
       mode: "date",
       onValueChange: (_, day) =>
         DateTimePickerAndroid.open({
-          ...common,
+          // In a zone with no daylight saving, or an hour that the old date skips could not be chosen.
+          timeZoneName: "GMT",
+          value: new Date(`${wallClockAt(utcMs, zone)}:00Z`),
           mode: "time",
           is24Hour,
-          onValueChange: (__, time) => onChange(read(day).slice(0, DATE_LENGTH) + read(time).slice(DATE_LENGTH)),
+          onValueChange: (__, time) =>
+            onChange(read(day).slice(0, DATE_LENGTH) + wallClockAt(time.getTime(), "GMT").slice(DATE_LENGTH)),
         }),
     });
   }

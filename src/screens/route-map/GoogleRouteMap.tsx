@@ -44,6 +44,9 @@ export function GoogleRouteMap({ lines, pins, highlight, onTap }: MapProps): Rea
     [lines, palette],
   );
 
+  const tap = ({ nativeEvent: { coordinate } }: { nativeEvent: { coordinate: LatLng } }): void =>
+    onTap({ lat: coordinate.latitude, lng: coordinate.longitude });
+
   return (
     <MapView
       provider={PROVIDER_GOOGLE}
@@ -53,12 +56,10 @@ export function GoogleRouteMap({ lines, pins, highlight, onTap }: MapProps): Rea
       rotateEnabled={false}
       pitchEnabled={false}
       toolbarEnabled={false}
-      onPress={({ nativeEvent: { coordinate } }) => onTap({ lat: coordinate.latitude, lng: coordinate.longitude })}
+      onPress={tap}
+      onPoiClick={tap}
     >
       {route}
-      {highlight && (
-        <Polyline coordinates={highlight.map(toLatLng)} strokeColor={palette.accent} strokeWidth={14} zIndex={1} />
-      )}
       {pins.map(({ kind, title, position }, index) => (
         <Marker
           key={index}
@@ -68,6 +69,10 @@ export function GoogleRouteMap({ lines, pins, highlight, onTap }: MapProps): Rea
           pinColor={PIN_COLOURS[kind]}
         />
       ))}
+      {/* Last, because Android overwrites a child that is added in the middle. */}
+      {highlight && (
+        <Polyline coordinates={highlight.map(toLatLng)} strokeColor={palette.accent} strokeWidth={14} zIndex={1} />
+      )}
     </MapView>
   );
 }
