@@ -20,7 +20,7 @@ export function createApi(sources: Sources, limits: Partial<ApiLimits> = {}): Ho
   const api = new Hono<Env>();
   let inFlight = 0;
 
-  api.get("/health", (c) => c.json({ ok: true }));
+  api.get("/health", (c) => send(c, { ok: true }));
 
   api.use(async (c, next) => {
     c.header("Cache-Control", "no-store");
@@ -49,18 +49,18 @@ export function createApi(sources: Sources, limits: Partial<ApiLimits> = {}): Ho
 
   api.post("/suggest", async (c) => {
     const { text, language } = await readBody(c.req, suggestRequest);
-    return c.json({ places: await findPlaces(sources.places, text, language, c.var.signal) });
+    return send(c, { places: await findPlaces(sources.places, text, language, c.var.signal) });
   });
 
   api.post("/reverse", async (c) => {
     const { language, ...position } = await readBody(c.req, reverseRequest);
-    return c.json({ place: await sources.places.reverse(position, language, c.var.signal) });
+    return send(c, { place: await sources.places.reverse(position, language, c.var.signal) });
   });
 
   api.post("/route", async (c) => {
     const itinerary = await readBody(c.req, routeRequest);
     refuseImpossible(itinerary);
-    return c.json(await findRoute(sources, itinerary, c.var.signal));
+    return send(c, await findRoute(sources, itinerary, c.var.signal));
   });
 
   api.all("*", () => {
@@ -69,9 +69,15 @@ export function createApi(sources: Sources, limits: Partial<ApiLimits> = {}): Ho
 
   api.onError((error, c) => {
     const { kind, message, reason, status } = refusalFor(error, c);
-    return c.json({ error: kind, message, reason } satisfies RelayFailure, status);
+    return send(c, { error: kind, message, reason } satisfies RelayFailure, status);
   });
   return api;
+}
+
+/** With its length, so that a short reply is not compressed: each compressor holds 256 kB until it is collected. */
+function send(c: Context<Env>, reply: object, status: Refusal["status"] | 200 = 200): Response {
+  const body = JSON.stringify(reply);
+  return c.body(body, status, { "Content-Type": "application/json", "Content-Length": `${Buffer.byteLength(body)}` });
 }
 
 function refusalFor(error: Error, c: Context<Env>): Refusal {

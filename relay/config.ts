@@ -34,7 +34,11 @@ export type RelayConfig = {
 
 export function readConfig(environment: Record<string, string | undefined>): RelayConfig {
   const set = Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined]);
-  const { success, output: data, issues } = v.safeParse(environmentSchema, Object.fromEntries(set), { abortEarly: true });
+  const {
+    success,
+    output: data,
+    issues,
+  } = v.safeParse(environmentSchema, Object.fromEntries(set), { abortEarly: true });
   if (!success) throw new SetupError(`${v.getDotPath(issues[0])}: ${issues[0].message}`);
   return {
     host: data.HOST,

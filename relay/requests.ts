@@ -16,7 +16,12 @@ const language = v.optional(
 );
 
 export const suggestRequest = v.object({
-  text: v.pipe(v.string(), v.trim(), v.nonEmpty("must not be empty"), v.maxLength(MAX_TEXT_LENGTH, `must be ${MAX_TEXT_LENGTH} characters at most`)),
+  text: v.pipe(
+    v.string(),
+    v.trim(),
+    v.nonEmpty("must not be empty"),
+    v.maxLength(MAX_TEXT_LENGTH, `must be ${MAX_TEXT_LENGTH} characters at most`),
+  ),
   language,
 });
 export const reverseRequest = v.object({ ...positionSchema.entries, language });

@@ -11,6 +11,7 @@ import { SetupError } from "./refusal";
 
 /** So that a client which sends slowly cannot hold a place among the requests in flight. */
 const SLOW_CLIENT_LIMITS = { requestTimeout: 8000, headersTimeout: 8000, connectionsCheckingInterval: 1000 };
+const COMPRESS_FROM_BYTES = 8 * 1024;
 
 /** The browser itself then refuses any request to another host. */
 const contentSecurityPolicy = {
@@ -23,7 +24,10 @@ const contentSecurityPolicy = {
 /** Serves the relay, and the web app if `webRoot` is given. Resolves to the address. */
 export async function listen({ host, port }: RelayConfig, sources: Sources, webRoot?: string): Promise<string> {
   const app = new Hono();
-  app.use(secureHeaders({ contentSecurityPolicy, strictTransportSecurity: false }), compress());
+  app.use(
+    secureHeaders({ contentSecurityPolicy, strictTransportSecurity: false }),
+    compress({ threshold: COMPRESS_FROM_BYTES }),
+  );
   app.route("/api", createApi(sources));
   if (webRoot) {
     app.use(async (c, next) => {

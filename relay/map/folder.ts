@@ -14,12 +14,25 @@ export const MAP_FILES = { valhallaConfig: "valhalla.json", tiles: "tiles", trac
 
 const manifestSchema = v.object({ format: v.literal(1), build: v.pipe(v.string(), v.regex(/^build-\w+$/)) });
 
-const readJson = (file: string): ReturnType<typeof JSON.parse> => JSON.parse(readFileSync(file, "utf8"));
+function readJson(file: string): ReturnType<typeof JSON.parse> {
+  try {
+    return JSON.parse(readFileSync(file, "utf8"));
+  } catch (error) {
+    throw unreadable(file, (error as Error).message);
+  }
+}
+
+function unreadable(file: string, cause: string): SetupError {
+  return new SetupError(
+    `${file} is not a map that this version can read (${cause}).\n` +
+      'Build one in an empty MAP_DIR with "npm run map -- FILE.osm.pbf".',
+  );
+}
 
 function currentBuild(mapDir: string): string | null {
   if (!existsSync(join(mapDir, MANIFEST))) return null;
   const manifest: unknown = readJson(join(mapDir, MANIFEST));
-  if (!v.is(manifestSchema, manifest)) throw new SetupError(`${join(mapDir, MANIFEST)} is not a map that this version can read.`);
+  if (!v.is(manifestSchema, manifest)) throw unreadable(join(mapDir, MANIFEST), "unknown format");
   return resolve(mapDir, manifest.build);
 }
 

@@ -10,7 +10,12 @@ export type PlaceSource = {
   reverse(position: Position, language: string, signal: AbortSignal): Promise<Place>;
 };
 
-export async function findPlaces(source: PlaceSource, text: string, language: string, signal: AbortSignal): Promise<Place[]> {
+export async function findPlaces(
+  source: PlaceSource,
+  text: string,
+  language: string,
+  signal: AbortSignal,
+): Promise<Place[]> {
   const pasted = readCoordinates(text);
   return pasted ? [placeAt(pasted, language)] : source.suggest(text, language, signal);
 }

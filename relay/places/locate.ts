@@ -33,9 +33,11 @@ export function joinArea(parts: (string | undefined)[]): string {
 }
 
 /** An exact position as a place, under the name of something near it or else its coordinates. */
-export function placeAt(position: Position, language: string, near?: Pick<Place, "name" | "area">): Place {
+export function placeAt(position: Position, language: string, near?: Place): Place {
   const { lat, lng } = position;
-  const countryCode = countryAt(position);
+  const timeZone = timeZoneAt(position);
+  // The countries' borders are drawn coarsely and the zones' finely, so a neighbour in the same zone knows better.
+  const countryCode = near?.timeZone === timeZone ? near.countryCode : countryAt(position);
   return {
     id: `at:${lat},${lng}`,
     name: near?.name ?? `${+lat.toFixed(5)}, ${+lng.toFixed(5)}`,
@@ -43,6 +45,6 @@ export function placeAt(position: Position, language: string, near?: Pick<Place,
     lat,
     lng,
     countryCode,
-    timeZone: timeZoneAt(position),
+    timeZone,
   };
 }

@@ -71,7 +71,8 @@ function toPlace({ geometry, properties }: v.InferOutput<typeof featureSchema>, 
   const countryCode = !stated || isTerritoryOf(drawn, stated) ? drawn : stated;
   const within = [address, city, state ?? county].filter((part) => part !== name);
   return {
-    id: `at:${lat},${lng}`,
+    // A town and its main square can share a position, and a list needs a key for each.
+    id: `photon:${lat},${lng},${name}`,
     name,
     area: joinArea([...within, country ?? countryName(drawn, language)]),
     lat,

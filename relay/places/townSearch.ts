@@ -12,7 +12,11 @@ const KEY_LENGTH = 2;
 
 export type TownMatch = { town: Town; name: string };
 /** `prefix` is folded. `typed` is not, and settles which of two spellings is shown. */
-type TownSearch = (query: { prefix: string; typed: string }, limit: number, accept: (town: Town) => boolean) => TownMatch[];
+type TownSearch = (
+  query: { prefix: string; typed: string },
+  limit: number,
+  accept: (town: Town) => boolean,
+) => TownMatch[];
 
 /** Files each town, in the order given, under the first letters of each of its names. */
 export function indexTowns(largestFirst: Town[]): TownSearch {

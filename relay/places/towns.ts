@@ -30,17 +30,20 @@ const areaSpellings = new LRUCache<string, string[]>({
 export function townPlaces(): PlaceSource {
   const towns = loadTowns();
   const search = indexTowns(towns);
+  const latitudes = Float32Array.from(towns, (town) => town.lat);
 
   return {
     async suggest(text, language) {
       for (const { name, areas } of readings(foldLine(text))) {
-        const matches = search({ prefix: name, typed: text }, MAX_SUGGESTIONS, (town) => areas.every((area) => liesIn(town, area, language)));
+        const matches = search({ prefix: name, typed: text }, MAX_SUGGESTIONS, (town) =>
+          areas.every((area) => liesIn(town, area, language)),
+        );
         if (matches.length > 0) return matches.map((match) => toPlace(match, language));
       }
       return [];
     },
     async reverse(position, language) {
-      const town = nearestTown(towns, position);
+      const town = nearestTown(towns, latitudes, position);
       return placeAt(position, language, town && toPlace({ town, name: town.names.split(",", 1)[0] }, language));
     },
   };
@@ -63,12 +66,15 @@ function liesIn(town: Town, area: string, language: string): boolean {
   return spellings.some((spelling) => spelling.startsWith(area));
 }
 
-function nearestTown(towns: Town[], position: Position): Town | undefined {
+/** The latitudes lie together in memory, which makes passing over the far towns quick. */
+function nearestTown(towns: Town[], latitudes: Float32Array, position: Position): Town | undefined {
   let nearest: Town | undefined;
   let least = NEAR_METRES;
-  for (const town of towns) {
-    const metres = Math.abs(town.lat - position.lat) < NEAR_DEG ? metresBetween(town, position) : Infinity;
-    if (metres < least) [nearest, least] = [town, metres];
+  const { lat } = position;
+  for (let i = 0; i < latitudes.length; i++) {
+    if (Math.abs(latitudes[i] - lat) > NEAR_DEG) continue;
+    const metres = metresBetween(towns[i], position);
+    if (metres < least) [nearest, least] = [towns[i], metres];
   }
   return nearest;
 }

@@ -21,7 +21,10 @@ export type RailNetwork = {
 };
 
 export function pointsOf({ track, backwards }: Pick<Passage, "track" | "backwards">): Position[] {
-  const points = decode(track.shape, 6).map(([lat, lng]) => ({ lat, lng }));
+  const all = decode(track.shape, 6).map(([lat, lng]) => ({ lat, lng }));
+  // A repeated point has no heading, and would read as a sharp turn.
+  const distinct = all.filter(({ lat, lng }, i) => lat !== all[i - 1]?.lat || lng !== all[i - 1]?.lng);
+  const points = distinct.length > 1 ? distinct : all;
   return backwards ? points.reverse() : points;
 }
 
@@ -48,7 +51,14 @@ export function linkTracks(tracks: StoredTrack[]): RailNetwork {
     const entryDeg = headingDeg(points[0], points[1]);
     const exitDeg = headingDeg(points[points.length - 2], points[points.length - 1]);
     const forth = { track, metres, backwards: false, entryDeg, exitDeg, next: leavingFrom(track.to) };
-    const back = { track, metres, backwards: true, entryDeg: exitDeg + 180, exitDeg: entryDeg + 180, next: leavingFrom(track.from) };
+    const back = {
+      track,
+      metres,
+      backwards: true,
+      entryDeg: exitDeg + 180,
+      exitDeg: entryDeg + 180,
+      next: leavingFrom(track.from),
+    };
     leavingFrom(track.from).push(forth);
     leavingFrom(track.to).push(back);
     return [forth, back];

@@ -43,7 +43,8 @@ function toLeg({ board, passages, alight }: Ride): PathLeg {
   passages.forEach((passage, i) => {
     const all = pointsOf(passage);
     const first = i === 0 ? board.piece + 1 : 1;
-    const ahead = i < passages.length - 1 ? all.slice(first) : [...all.slice(first, alight.piece + 1), rounded(alight.position)];
+    const ahead =
+      i < passages.length - 1 ? all.slice(first) : [...all.slice(first, alight.piece + 1), rounded(alight.position)];
     for (const point of ahead) {
       const metres = metresBetween(points[points.length - 1], point);
       if (metres < MIN_PIECE_METRES) continue;

@@ -4,6 +4,9 @@ import { encode } from "@googlemaps/polyline-codec";
 const SHARE_OF_LIMIT = 0.75;
 const DEFAULT_LIMIT_KMH = { line: 90, narrowGauge: 45, siding: 40 };
 const KMH_PER_MPH = 1.609;
+const NODE = /n(-?\d+)x([-\d.]+)y([-\d.]+)/g;
+/** A node beyond the edge of the extract has no location. */
+const NODE_OUTSIDE = /n-?\d+xy/;
 
 /** Track between two junctions, as the rail map stores it. `shape` is a polyline of six decimals. */
 export type StoredTrack = { from: number; to: number; shape: string; kmh: number; tunnel: boolean };
@@ -15,10 +18,10 @@ export async function tracksFromOpl(lines: AsyncIterable<string> | Iterable<stri
   const ways: Way[] = [];
   const uses = new Map<number, number>();
   for await (const line of lines) {
-    const way = readWay(line);
-    if (!way) continue;
-    ways.push(way);
-    for (const { id } of way.nodes) uses.set(id, (uses.get(id) ?? 0) + 1);
+    for (const way of readWays(line)) {
+      ways.push(way);
+      for (const { id } of way.nodes) uses.set(id, (uses.get(id) ?? 0) + 1);
+    }
   }
 
   return ways.flatMap(({ nodes, kmh, tunnel }) => {
@@ -33,21 +36,21 @@ export async function tracksFromOpl(lines: AsyncIterable<string> | Iterable<stri
   });
 }
 
-function readWay(line: string): Way | null {
+/** One way for each part of the line that lies inside the extract. */
+function readWays(line: string): Way[] {
   const [, tagList, nodeList] = /^w.* T(\S*) N(\S+)$/.exec(line) ?? [];
-  if (!nodeList) return null;
+  if (!nodeList) return [];
   const tags: Record<string, string | undefined> = Object.fromEntries(tagList.split(",").map((tag) => tag.split("=")));
   const { railway, service, usage, maxspeed = "", tunnel = "no", covered } = tags;
-  if (railway !== "rail" && railway !== "narrow_gauge") return null;
-  if (/^(yard|spur)$/.test(service ?? "") || /^(industrial|military|test)$/.test(usage ?? "")) return null;
+  if (railway !== "rail" && railway !== "narrow_gauge") return [];
+  if (/^(yard|spur)$/.test(service ?? "") || /^(industrial|military|test)$/.test(usage ?? "")) return [];
 
-  // A node beyond the edge of the extract has no location, and so does not match.
-  const nodes = Array.from(nodeList.matchAll(/n(-?\d+)x([-\d.]+)y([-\d.]+)/g), ([, id, lng, lat]) => ({
-    id: +id,
-    lat: +lat,
-    lng: +lng,
-  }));
   const posted = parseFloat(maxspeed) * (maxspeed.endsWith("mph") ? KMH_PER_MPH : 1);
-  const limit = posted > 0 ? posted : DEFAULT_LIMIT_KMH[service ? "siding" : railway === "rail" ? "line" : "narrowGauge"];
-  return { nodes, kmh: Math.ceil(limit * SHARE_OF_LIMIT), tunnel: tunnel !== "no" || covered === "yes" };
+  const limit =
+    posted > 0 ? posted : DEFAULT_LIMIT_KMH[service ? "siding" : railway === "rail" ? "line" : "narrowGauge"];
+  const traits = { kmh: Math.ceil(limit * SHARE_OF_LIMIT), tunnel: tunnel !== "no" || covered === "yes" };
+  return nodeList.split(NODE_OUTSIDE).map((part) => ({
+    ...traits,
+    nodes: Array.from(part.matchAll(NODE), ([, id, lng, lat]) => ({ id: +id, lat: +lat, lng: +lng })),
+  }));
 }

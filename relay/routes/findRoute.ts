@@ -15,7 +15,11 @@ export type RouteSources = {
   tryOut: boolean;
 };
 
-export async function findRoute(sources: RouteSources, itinerary: Itinerary<Position>, signal: AbortSignal): Promise<RoutePath> {
+export async function findRoute(
+  sources: RouteSources,
+  itinerary: Itinerary<Position>,
+  signal: AbortSignal,
+): Promise<RoutePath> {
   const path = await bestPath(sources, itinerary, signal);
   if (!path) throw new Refusal("no-route", "No route between these places for this vehicle.");
   refuseTooFar(path.legs);
@@ -25,7 +29,11 @@ export async function findRoute(sources: RouteSources, itinerary: Itinerary<Posi
   return path;
 }
 
-async function bestPath(sources: RouteSources, itinerary: Itinerary<Position>, signal: AbortSignal): Promise<RoutePath | null> {
+async function bestPath(
+  sources: RouteSources,
+  itinerary: Itinerary<Position>,
+  signal: AbortSignal,
+): Promise<RoutePath | null> {
   const isTrain = itinerary.vehicle === "train";
   const track = isTrain && sources.rail?.(itinerary);
   if (track) return { approximate: false, legs: track };

@@ -31,11 +31,20 @@ export function remoteRoads(config: SourceConfig): RoadSource {
 export function localRoads(actor: Actor): RoadSource {
   const queue = new PQueue({ concurrency: LOCAL_SEARCHES });
   return async (itinerary, signal) => {
+    // A search cannot be stopped. Given the signal, the queue would start another while it still ran.
+    const search = queue.add(async () => {
+      signal.throwIfAborted();
+      return actor.route(valhallaRequest(itinerary));
+    });
     try {
-      return readValhallaReply(await queue.add(() => actor.route(valhallaRequest(itinerary)), { signal }), itinerary);
+      return readValhallaReply(await Promise.race([search, rejectOnAbort(signal)]), itinerary);
     } catch (error) {
       if (v.is(localRefusal, error)) return null;
       throw error;
     }
   };
+}
+
+function rejectOnAbort(signal: AbortSignal): Promise<never> {
+  return new Promise((_, reject) => signal.addEventListener("abort", () => reject(signal.reason), { once: true }));
 }

@@ -59,7 +59,10 @@ export function readValhallaReply(reply: unknown, itinerary: Itinerary<Position>
   return legs;
 }
 
-function toLeg({ duration, distance, annotation, steps }: v.InferOutput<typeof legSchema>, points: Position[]): PathLeg {
+function toLeg(
+  { duration, distance, annotation, steps }: v.InferOutput<typeof legSchema>,
+  points: Position[],
+): PathLeg {
   const times = [...annotation.duration];
   const covered = times.map(() => false);
   const intersections = steps.flatMap((step) => step.intersections);
