@@ -34,9 +34,9 @@ function extractOf(name, ways) {
   return file;
 }
 
-async function withRelay(env, use) {
+async function withRelay(env, check) {
   const relay = await startRelay(env);
-  await use(relay).finally(relay.stop);
+  await check(relay).finally(relay.stop);
 }
 
 describeWith(ROAD_TOOLS, "a small map with roads and rail", () => {
