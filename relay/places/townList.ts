@@ -4,11 +4,12 @@ import type { Position } from "../../src/types/trip";
 import { fold } from "./fold";
 
 /** Smaller places would double the start-up time and the memory. Seats of a district stay, whatever their size. */
-const MIN_POPULATION = 2000;
+const MIN_POPULATION = 5000;
 const SEAT_OF_DISTRICT = /^PPL(C|A2?)$/;
 const CHUNK_BYTES = 64 * 1024;
 /** A GeoNames row: id, name, ASCII name, other names, latitude, longitude, kind, country, region and population. */
-const ROW = /^(\d+)\t(.*?)\t(.*?)\t(.*?)\t(.*?)\t(.*?)\t.*?\t(.*?)\t(.*?)\t.*?\t(.*?)\t.*?\t.*?\t.*?\t(\d*)/s;
+const ROW =
+  /^(\d+)\t([^\t]*)\t([^\t]*)\t([^\t]*)\t(\S*)\t(\S*)\t\w*\t(\w*)\t(\w*)\t[^\t]*\t([^\t]*)(?:\t[^\t]*){3}\t(\d*)/;
 /** These fold to commas, which would put a town's two lists of names out of step. */
 const OTHER_COMMAS = /[،、，､﹐﹑︐︑]/g;
 
