@@ -106,6 +106,21 @@ test("in Arabic the layout is mirrored, and the marked seat is still on the left
   expect((await rider.part("marked-seat").boundingBox()).x).toBeLessThan(150);
 });
 
+test("in Arabic a recent is swiped away to the right", async ({ page, rider }) => {
+  await rider.plan();
+  await rider.tap("Back");
+  await rider.tap("Settings");
+  await rider.field("Language").selectOption("ar");
+  await rider.tap(ar.app.back);
+  await rider.part("recent").scrollIntoViewIfNeeded();
+  const { x, y } = await rider.part("recent").boundingBox();
+  await page.mouse.move(x + 70, y + 20);
+  await page.mouse.down();
+  await page.mouse.move(x + 320, y + 20, { steps: 12 });
+  await page.mouse.up();
+  await expect(rider.text(ar.recents.empty)).toBeVisible();
+});
+
 test("the traffic side and the time format follow Settings", async ({ rider }) => {
   await rider.plan({ vehicle: "car", at: "2027-03-20T15:00" });
   await expect(rider.part("hint")).toContainText("behind the driver, who sits on the right");
