@@ -1,5 +1,5 @@
 import { screen, within } from "@testing-library/react-native";
-import { FIXED_PLACES } from "./src/services/standIn";
+import { FIXED_PLACES } from "./testing/standIn";
 import { asyncStorage, goOffline, relay } from "./testing/device";
 import {
   button,

@@ -4,14 +4,14 @@ import { useEffect, useState, type ReactElement } from "react";
 import { ErrorBoundary } from "react-error-boundary";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
-import { Direction } from "./src/components/Direction";
-import { Toasts } from "./src/components/Toasts";
-import { CrashScreen } from "./src/navigation/CrashScreen";
-import { ScreenStack } from "./src/navigation/ScreenStack";
-import { resetDraft } from "./src/state/draft";
-import { restoreStores } from "./src/state/launch";
-import { queryClient } from "./src/state/queryClient";
-import { usePalette } from "./src/theme/palette";
+import { Direction } from "@/components/Direction";
+import { Toasts } from "@/components/Toasts";
+import { CrashScreen } from "@/navigation/CrashScreen";
+import { ScreenStack } from "@/navigation/ScreenStack";
+import { resetDraft } from "@/state/draft";
+import { restoreStores } from "@/state/launch";
+import { queryClient } from "@/state/queryClient";
+import { usePalette } from "@/theme/palette";
 
 export default function App(): ReactElement {
   const { ground } = usePalette();

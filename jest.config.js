@@ -1,6 +1,8 @@
 // These ship only as ES modules.
-const ES_MODULES = "p-queue|p-timeout|flatbush|flatqueue|@rapideditor|react-error-boundary";
+const ES_MODULES = "p-queue|p-timeout|flatbush|flatqueue|geodesy|nanoid|@rapideditor|react-error-boundary";
 const REACT_NATIVE = "(jest-)?react-native|@react-native|expo|@expo|@react-navigation|standard-navigation";
+
+const ALIAS = { "^@/(.*)$": "<rootDir>/src/$1" };
 
 const phone = (platform) => ({
   displayName: platform,
@@ -9,6 +11,7 @@ const phone = (platform) => ({
   setupFiles: ["react-native-gesture-handler/jestSetup"],
   setupFilesAfterEnv: ["<rootDir>/testing/phoneMocks.tsx"],
   moduleNameMapper: {
+    ...ALIAS,
     "^react-native-gesture-handler/ReanimatedSwipeable$":
       "react-native-gesture-handler/src/components/ReanimatedSwipeable",
   },
@@ -25,6 +28,7 @@ module.exports = {
         "<rootDir>/*.test.ts",
         "<rootDir>/{relay,src/lib,src/time,src/i18n,src/services,src/screens}/**/*.test.ts",
       ],
+      moduleNameMapper: ALIAS,
       transform: { "\\.(ts|m?js)$": "babel-jest" },
       transformIgnorePatterns: [`/node_modules/(?!${ES_MODULES}|expo/virtual)`],
     },

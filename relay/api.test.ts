@@ -8,6 +8,7 @@ afterAll(() => relay.stop());
 
 const stops = (count) => Array.from({ length: count }, (_, i) => ({ lat: 10 + i / 20, lng: 76.3 }));
 const padded = (bytes) => '{"text":"Kochi"}'.padEnd(bytes);
+const link = (length) => "https://www.google.com/maps/@9.969,76.291,15z?a=".padEnd(length, "a");
 // A degree of the equator is 111.2 km.
 const alongEquator = (lng) => trip({ origin: { lat: 0, lng: 0 }, destination: { lat: 0, lng } });
 
@@ -26,6 +27,8 @@ test.each([
   ["suggest", { text: "  " }, /^text.*empty/],
   ["suggest", { text: "Kochi", language: "en\r\nX: y" }, /^language/],
   ["suggest", { text: "95.5, 10.5" }, /Latitude/],
+  ["suggest", { text: "https://maps.app.goo.gl/AbCd" }, /Paste the place's coordinates/],
+  ["suggest", { text: "Kochi", near: { lat: 91, lng: 0 } }, /^near\.lat/],
   ["reverse", { lat: 90.1, lng: 0 }, /^lat/],
   ["reverse", { lat: 0, lng: -180.1 }, /^lng/],
   ["reverse", { lat: "9", lng: 0 }, /^lat/],
@@ -42,6 +45,7 @@ test.each([
 
 test.each([
   ["200 characters", "suggest", { text: "a".repeat(200) }, { text: "a".repeat(201) }, 400, /200 characters/],
+  ["2,000 for a link", "suggest", { text: link(2000) }, { text: link(2001) }, 400, /2000 for a link/],
   ["16 kB", "suggest", padded(16_384), padded(16_385), 413, /16 kB/],
   ["8 stops", "route", trip({ stops: stops(8) }), trip({ stops: stops(9) }), 400, /^stops.*8/],
   ["5,000 km", "route", alongEquator(44.9), alongEquator(45.1), 400, /5000 km/],

@@ -2,7 +2,7 @@ import { spawnSync } from "node:child_process";
 import { readdirSync, rmSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { CLI, scratchFolder } from "../testing/processes";
-import { hang, json, mockSource, startRelay } from "./testing/loopback";
+import { hang, json, mockSource, startRelay, until } from "./testing/loopback";
 import { KOCHI, photonReply, ROAD, trip } from "./testing/replies";
 
 /** Runs a command that is expected to end, in a folder holding only `files`. */
@@ -16,7 +16,7 @@ function run(args, env = {}, files = {}) {
 }
 
 test("--help lists the commands", () => {
-  expect(run(["--help"])).toEqual({ status: 0, output: expect.stringContaining("map FILE.osm.pbf") });
+  expect(run(["--help"])).toEqual({ status: 0, output: expect.stringContaining("npm run map -- FILE.osm.pbf") });
 });
 
 test.each([
@@ -60,6 +60,17 @@ describe("with a router and a geocoder", () => {
     expect(Date.now() - start).toBeLessThan(10_000);
     for (const reply of replies) expect(reply).toMatchObject({ status: 504, body: { error: "timeout" } });
     expect((await fetch(`${relay.url}/api/health`)).status).toBe(200);
+  });
+
+  test("on SIGTERM, a request in flight is answered before the relay ends", async () => {
+    let answer;
+    source.answer = (response) => (answer = () => json(ROAD)(response));
+    const asked = relay.ask("route", trip());
+    await until(() => answer);
+    const stopped = relay.stop();
+    setTimeout(answer, 300);
+    expect((await asked).status).toBe(200);
+    await stopped;
   });
 
   test("the log names the sources, but no password or place reaches it or the disk", async () => {

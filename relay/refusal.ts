@@ -7,12 +7,18 @@ export class Refusal extends Error {
   readonly kind: RelayError;
   readonly status: (typeof USUAL_STATUS)[RelayError] | 404 | 413;
   readonly reason?: RefusalReason;
+  readonly place?: number;
 
-  constructor(kind: RelayError, message: string, extra: { status?: 404 | 413; reason?: RefusalReason } = {}) {
+  constructor(
+    kind: RelayError,
+    message: string,
+    extra: { status?: 404 | 413; reason?: RefusalReason; place?: number } = {},
+  ) {
     super(message);
     this.kind = kind;
     this.status = extra.status ?? USUAL_STATUS[kind];
     this.reason = extra.reason;
+    this.place = extra.place;
   }
 }
 

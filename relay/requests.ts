@@ -1,7 +1,7 @@
 import type { HonoRequest } from "hono";
 import * as v from "valibot";
-import { findPlaceClash, straightPath } from "../src/lib";
-import { MAX_STOPS, MAX_TEXT_LENGTH, MAX_TRIP_METRES } from "../src/types/limits";
+import { findPlaceClash, roughly, straightPath } from "../src/lib";
+import { isTooLong, MAX_LINK_LENGTH, MAX_STOPS, MAX_TEXT_LENGTH, MAX_TRIP_METRES } from "../src/types/limits";
 import { positionSchema, type Schema } from "../src/types/messages";
 import { VEHICLES, type Itinerary, type Position } from "../src/types/trip";
 import { Refusal } from "./refusal";
@@ -20,8 +20,12 @@ export const suggestRequest = v.object({
     v.string(),
     v.trim(),
     v.nonEmpty("must not be empty"),
-    v.maxLength(MAX_TEXT_LENGTH, `must be ${MAX_TEXT_LENGTH} characters at most`),
+    v.check(
+      (text) => !isTooLong(text),
+      `must be ${MAX_TEXT_LENGTH} characters at most, or ${MAX_LINK_LENGTH} for a link`,
+    ),
   ),
+  near: v.optional(v.pipe(positionSchema, v.transform(roughly))),
   language,
 });
 export const reverseRequest = v.object({ ...positionSchema.entries, language });

@@ -76,23 +76,26 @@ describe.each(Object.entries(QUERIES))("%s", (name, query) => {
   });
 });
 
-test("text that looks like an address or a parameter stays text", async () => {
+test("text that looks like a path or a parameter stays text, and a link is never opened", async () => {
   const source = await mockSource(healthy);
-  const text = `${source.url}/../other?a=1&lang=xx#b + c`;
-  await (await apiOver(source)).ask("suggest", { text });
+  const api = await apiOver(source);
+  const text = "/../other?a=1&lang=xx#b + c";
+  await api.ask("suggest", { text });
+  expect((await api.ask("suggest", { text: `${source.url}/maps` })).body.reason).toBe("unclear-link");
   expect(source.requests.map(({ path, query }) => [path, query.q, query.lang])).toEqual([["/api", text, undefined]]);
 });
 
-test("requests beyond the bound are refused while the others still wait", async () => {
+test("routes beyond the bound are refused while the others wait, and searches still get in", async () => {
   const waiting = [];
   const source = await mockSource((response) => waiting.push(response));
-  const api = await apiOver(source, { maxInFlight: 2 });
+  const api = await apiOver(source, { routesInFlight: 2 });
   const held = [api.ask("route", trip()), api.ask("route", trip())];
   await until(() => waiting.length === 2);
   expect(await api.ask("route", trip())).toMatchObject({ status: 503, body: { error: "unavailable" } });
   expect((await fetch(`${api.url}/health`)).status).toBe(200);
 
   source.answer = healthy;
+  expect((await api.ask("suggest", QUERIES.suggest)).status).toBe(200);
   waiting.forEach(json(ROAD));
   expect((await Promise.all(held)).map(({ status }) => status)).toEqual([200, 200]);
   expect((await api.ask("route", trip())).status).toBe(200);

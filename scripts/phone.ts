@@ -2,7 +2,7 @@
 import { spawn } from "node:child_process";
 import { EXPO_CLI, QUIET_EXPO } from "./expo";
 
-const relay = spawn(process.execPath, ["--import", "tsx", "relay/cli.ts", "relay"], {
+const relay = spawn(process.execPath, ["--import", "tsx", "scripts/fromSource.ts", "relay"], {
   stdio: ["ignore", "inherit", "inherit"],
   env: { ...process.env, HOST: process.env.HOST || "0.0.0.0" },
 });

@@ -1,4 +1,4 @@
-import { standIn } from "../src/services/standIn";
+import { standIn } from "./standIn";
 
 const resets = [];
 

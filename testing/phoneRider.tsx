@@ -2,7 +2,7 @@ import { Picker } from "@react-native-picker/picker";
 import { act, fireEvent, render, screen, within } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import App from "../App";
-import { FIXED_PLACES } from "../src/services/standIn";
+import { FIXED_PLACES } from "./standIn";
 import { resetDraft, useDraft } from "../src/state/draft";
 import { queryClient } from "../src/state/queryClient";
 import { useRecents } from "../src/state/recents";

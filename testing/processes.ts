@@ -40,21 +40,25 @@ export async function serve(env: object = {}, command: string[] = CLI): Promise<
   async function stop(): Promise<void> {
     child.kill();
     await closed;
-    rmSync(folder, { recursive: true });
+    rmSync(folder, { recursive: true, force: true });
   }
   return { url, pid: child.pid ?? 0, folder, output: () => output, stop };
 }
 
-export function runMapCommand(extract: string, mapDir: string, env: object = {}): { ok: boolean; output: string } {
+export function runMapCommand(
+  extracts: string | string[],
+  mapDir: string,
+  env: object = {},
+): { ok: boolean; output: string } {
   const options = { env: { ...process.env, ...UNSET, MAP_DIR: mapDir, ...env }, encoding: "utf8" } as const;
-  const { status, stdout, stderr } = spawnSync(CLI[0], [...CLI.slice(1), "map", extract], options);
+  const { status, stdout, stderr } = spawnSync(CLI[0], [...CLI.slice(1), "map", ...[extracts].flat()], options);
   return { ok: status === 0, output: stdout + stderr };
 }
 
 /** Builds a map and serves it. Stopping removes the map too. */
-export async function serveMap(extract: string): Promise<Served> {
+export async function serveMap(extracts: string | string[]): Promise<Served> {
   const mapDir = scratchFolder();
-  const { ok, output } = runMapCommand(extract, mapDir);
+  const { ok, output } = runMapCommand(extracts, mapDir);
   if (!ok) throw new Error(output);
   const served = await serve({ MAP_DIR: mapDir });
   return { ...served, stop: () => served.stop().then(() => rmSync(mapDir, { recursive: true })) };

@@ -27,9 +27,10 @@ function describeMap(name, tests) {
     let relay;
     beforeAll(async () => (relay = await serveMap(extract(name))), 180_000);
     afterAll(() => relay?.stop());
-    tests(async (vehicle, [origin, destination]) => {
-      return (await post(`${relay.url}/api/route`, { origin, stops: [], destination, vehicle })).body;
-    });
+    const ask = async (request, body) => (await post(`${relay.url}/api/${request}`, body)).body;
+    const route = (vehicle, [origin, destination]) => ask("route", { origin, destination, vehicle });
+    const suggest = async (text) => (await ask("suggest", { text })).places;
+    tests(route, suggest);
   });
 }
 
@@ -48,7 +49,29 @@ describeMap("vde8.2-rail", (route) => {
   });
 });
 
-describeMap("newport", (route) => {
+describeMap("burla-india", (_, suggest) => {
+  test.each(["Hirakud", "HKG"])("%s finds the station, and not the town", async (text) => {
+    expect(metres((await suggest(text))[0], { lat: 21.4798, lng: 83.9054 })).toBeLessThan(50);
+  });
+});
+
+describeMap("newport", (route, suggest) => {
+  test.each([
+    ["friars walk", "stop", 51.5877, -2.9943],
+    ["Pye Corner station", "station", 51.5813, -3.0412],
+    ["royal gwent", "landmark", 51.581, -2.997],
+    ["Maindee", "neighbourhood", 51.5922, -2.975],
+  ])("%s finds the %s first, in one row", async (text, kind, lat, lng) => {
+    const there = (await suggest(text)).map((place) => place.kind === kind && metres(place, { lat, lng }) < 150);
+    expect([there.indexOf(true), there.lastIndexOf(true)]).toEqual([0, 0]);
+  });
+
+  test("a train to Caerleon, which has no station, is approximate", async () => {
+    expect((await route("train", [(await suggest("Newport"))[0], (await suggest("Caerleon"))[0]])).approximate).toBe(
+      true,
+    );
+  });
+
   test("cars use the motorway, and autos never do", async () => {
     const key = ({ lat, lng }) => `${Math.round(lat * 1e5)},${Math.round(lng * 1e5)}`;
     const nodes = objectsIn("newport", "w/highway=motorway").flatMap(({ line, points }) =>
@@ -74,7 +97,20 @@ describeMap("newport", (route) => {
   });
 });
 
-describeMap("cologne-railway", (route) => {
+describeMap("cologne-railway", (route, suggest) => {
+  test("koln hbf finds the main station", async () => {
+    expect(metres((await suggest("koln hbf"))[0], { lat: 50.9426, lng: 6.9587 })).toBeLessThan(100);
+  });
+
+  test("Ebertplatz to Florastraße is the light rail, in its tunnel", async () => {
+    const path = await route("train", [
+      { lat: 50.9508, lng: 6.9592 },
+      { lat: 50.9645, lng: 6.9537 },
+    ]);
+    expect(path).toMatchObject({ approximate: false, legs: [{ fromStation: "Ebertplatz", toStation: "Florastraße" }] });
+    expect(tunnelKm(path.legs[0])).toBeCloseTo(path.legs[0].distanceM / 1000, 1);
+  });
+
   test("between any two stations, a train reverses only at the junction of Grevenbroich", async () => {
     const GREVENBROICH = { lat: 51.0934, lng: 6.5806 };
     const stations = new Map();

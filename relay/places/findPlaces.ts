@@ -1,21 +1,11 @@
-import type { Place, Position } from "../../src/types/trip";
-import { readCoordinates } from "./coordinates";
+import type { Place } from "../../src/types/trip";
 import { placeAt } from "./locate";
+import { readPasted } from "./pasted/readPasted";
+import type { PlaceQuery, PlaceSource } from "./source";
 
-export const MAX_SUGGESTIONS = 8;
-
-export type PlaceSource = {
-  suggest(text: string, language: string, signal: AbortSignal): Promise<Place[]>;
-  /** The place keeps the exact position, whatever it is named after. */
-  reverse(position: Position, language: string, signal: AbortSignal): Promise<Place>;
-};
-
-export async function findPlaces(
-  source: PlaceSource,
-  text: string,
-  language: string,
-  signal: AbortSignal,
-): Promise<Place[]> {
-  const pasted = readCoordinates(text);
-  return pasted ? [placeAt(pasted, language)] : source.suggest(text, language, signal);
+export async function findPlaces(source: PlaceSource, query: PlaceQuery, signal: AbortSignal): Promise<Place[]> {
+  const pasted = readPasted(query.text);
+  if (!pasted) return source.suggest(query, signal);
+  // The position is the answer, so a geocoder that fails costs only its name.
+  return [await source.reverse(pasted, query.language, signal).catch(() => placeAt(pasted, query.language))];
 }

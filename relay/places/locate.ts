@@ -1,50 +1,55 @@
-import { isIn, iso1A2Code } from "@rapideditor/country-coder";
 import { find, setCache } from "geo-tz/all";
 import { LRUCache } from "lru-cache";
 import type { Place, Position } from "../../src/types/trip";
+import { countryAt, countryName } from "./countries";
+import type { Surroundings } from "./index/entry";
 
 // Left alone, this cache of zone borders grows by hundreds of megabytes.
 setCache({ store: new LRUCache({ max: 100 }) });
 
-const countryNames = new LRUCache<string, Intl.DisplayNames>({
-  max: 50,
-  memoMethod: (language) => new Intl.DisplayNames([language, "en"], { type: "region" }),
-});
+/** Where two zones overlap, the one that timetables use. */
+const TIMETABLE_ZONES: Record<string, string> = { "Asia/Urumqi": "Asia/Shanghai" };
 
-export function countryName(code: string | null, language: string): string | undefined {
-  return code ? countryNames.memo(language).of(code) : undefined;
-}
+/** How near a thing must be to name a position. */
+export const NAMING_METRES = { stop: 100, street: 150, neighbourhood: 1000 };
 
 export function timeZoneAt({ lat, lng }: Position): string {
-  return find(lat, lng)[0];
-}
-
-/** The territory, because Hong Kong and the US Virgin Islands drive on the other side from their states. */
-export function countryAt({ lat, lng }: Position): string | null {
-  return iso1A2Code([lng, lat], { level: "territory" });
-}
-
-export function isTerritoryOf(territory: string | null, state: string): boolean {
-  return territory !== null && isIn(territory, state) === true;
+  const [zone] = find(lat, lng);
+  return TIMETABLE_ZONES[zone] ?? zone;
 }
 
 export function joinArea(parts: (string | undefined)[]): string {
   return [...new Set(parts.filter(Boolean))].join(", ");
 }
 
-/** An exact position as a place, under the name of something near it or else its coordinates. */
-export function placeAt(position: Position, language: string, near?: Place): Place {
-  const { lat, lng } = position;
+export function coordinatesOf({ lat, lng }: Position, decimals = 5): string {
+  return `${+lat.toFixed(decimals)}, ${+lng.toFixed(decimals)}`;
+}
+
+/** The part of a place that says where it is. `around` may be that of a neighbour across a border. */
+export function whereabouts(
+  position: Position,
+  around: Surroundings,
+  language: string,
+): Pick<Place, "lat" | "lng" | "area" | "countryCode" | "timeZone"> {
   const timeZone = timeZoneAt(position);
   // The countries' borders are drawn coarsely and the zones' finely, so a neighbour in the same zone knows better.
-  const countryCode = near?.timeZone === timeZone ? near.countryCode : countryAt(position);
+  const countryCode =
+    (around.timeZone === timeZone ? around.countryCode : null) ?? countryAt(position) ?? around.countryCode ?? null;
+  const within =
+    countryCode === (around.countryCode ?? countryCode) ? [around.district, around.town, around.region] : [];
+  const area = joinArea([...within, countryName(countryCode, language)]);
+  return { lat: position.lat, lng: position.lng, area, countryCode, timeZone };
+}
+
+/** An exact position as a place: under `name`, else as near its town, else under its coordinates. */
+export function placeAt(position: Position, language: string, around: Surroundings = {}, name?: string): Place {
+  const nearTown = name ? undefined : around.town;
   return {
-    id: `at:${lat},${lng}`,
-    name: near?.name ?? `${+lat.toFixed(5)}, ${+lng.toFixed(5)}`,
-    area: near?.area ?? countryName(countryCode, language),
-    lat,
-    lng,
-    countryCode,
-    timeZone,
+    id: `at:${position.lat},${position.lng}`,
+    kind: "position",
+    name: name ?? (nearTown ? `Near ${nearTown}` : coordinatesOf(position)),
+    nearTown,
+    ...whereabouts(position, nearTown ? { ...around, town: undefined } : around, language),
   };
 }

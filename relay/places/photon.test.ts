@@ -5,7 +5,10 @@ import { describeWith } from "../testing/needs";
 import { photonReply } from "../testing/replies";
 
 const LISBOA = { lat: 38.7078, lng: -9.1366, name: "Lisboa", country: "Portugal", countrycode: "PT" };
-const PARAMETERS = { "/api": ["q", "limit", "lang"], "/reverse": ["lat", "lon", "radius", "limit", "lang"] };
+const PARAMETERS = {
+  "/api": ["q", "limit", "lang", "lat", "lon"],
+  "/reverse": ["lat", "lon", "radius", "limit", "lang"],
+};
 
 /** As strict as the community server is about parameters and languages. */
 async function askPhoton(reply, name = "suggest", body = { text: "anything" }) {
@@ -48,13 +51,42 @@ test("Hong Kong keeps its own code, since it drives on the other side from China
   expect(places[0].countryCode).toBe("HK");
 });
 
-test("pasted coordinates never reach the geocoder, but a postcode does", async () => {
-  expect((await askPhoton(photonReply(), "suggest", { text: "9.969, 76.291" })).requests).toEqual([]);
-  expect((await askPhoton(photonReply(), "suggest", { text: "E1 6" })).requests).toHaveLength(1);
+test("namesakes of different kinds or districts stay apart, and no two rows read the same", async () => {
+  const kollam = { name: "Kollam", state: "Kerala", countrycode: "IN", lng: 76.6 };
+  const street = { name: "High Street", osm_key: "highway", osm_value: "primary", city: "London", lng: -0.1 };
+  const { places } = await askPhoton(
+    photonReply(
+      { ...kollam, lat: 8.88, osm_key: "place", osm_value: "city" },
+      { ...kollam, lat: 8.916, osm_key: "railway", osm_value: "station" },
+      { ...street, lat: 51.5, district: "Acton" },
+      { ...street, lat: 51.51, district: "Ealing" },
+      { ...street, lat: 51.6, district: "Ealing" },
+    ),
+  );
+  expect(places.map(({ kind }) => kind)).toEqual(["town", "station", "street", "street", "street"]);
+  expect(new Set(places.map(({ name, kind, area }) => name + kind + area)).size).toBe(5);
+});
+
+test("where to look first reaches the geocoder only to a hundredth of a degree", async () => {
+  const { requests } = await askPhoton(photonReply(), "suggest", {
+    text: "Rossio",
+    near: { lat: 38.71234, lng: -9.13876 },
+  });
+  expect(requests[0].query).toMatchObject({ lat: "38.71", lon: "-9.14" });
+});
+
+test("pasted coordinates are named and never searched for, but a postcode is searched for", async () => {
+  const pathsFor = async (text) =>
+    (await askPhoton(photonReply(), "suggest", { text })).requests.map(({ path }) => path);
+  expect([await pathsFor("9.969, 76.291"), await pathsFor("E1 6")]).toEqual([["/reverse"], ["/api"]]);
 });
 
 test.each([
-  ["Lisboa", photonReply(LISBOA)],
+  [
+    "Rossio",
+    photonReply(LISBOA, { lat: 38.7105, lng: -9.14, name: "Rossio", osm_key: "railway", osm_value: "station" }),
+  ],
+  ["Near Lisboa", photonReply(LISBOA)],
   ["38.71, -9.14", photonReply()],
 ])("reverse keeps the position, under the name %s", async (name, reply) => {
   const { place, requests } = await askPhoton(reply, "reverse", { lat: 38.71, lng: -9.14 });

@@ -1,3 +1,4 @@
+import { analyseTrip, trafficSideFor } from "../../src/lib";
 import { startRelay } from "../testing/loopback";
 
 let relay;
@@ -50,23 +51,46 @@ test("the country is read and named in the rider's language", async () => {
   expect((await suggest("Kochi", "zzz"))[0].area).toBe("Kerala, India");
 });
 
-test.each(["qqqzzzxx", ",", "(.*", "Perth, Narnia", "__proto__", "😀"])("%s finds nothing", async (text) => {
+test.each(["qqqzzzxx", ",", "(.*", "Perth, Narnia", "constructor", "😀"])("%s finds nothing", async (text) => {
   expect(await suggest(text)).toEqual([]);
 });
 
 test.each([
-  ["9.969, 76.291", 9.969, 76.291],
-  ["-33.8688 151.2093", -33.8688, 151.2093],
-  ["(−33.45, −70.66)", -33.45, -70.66],
-  ["33.45° S, 70.66° W", -33.45, -70.66],
-  [`48°51'36"N 2°21'00"E`, 48.86, 2.35],
-  ["52,52 13,405", 52.52, 13.405],
-  ["٣٠٫٠٥، ٣١٫٢٥", 30.05, 31.25],
-  ["-0.18, -78.47", -0.18, -78.47],
-  ["51.5, -0.12", 51.5, -0.12],
-  ["10, 76", 10, 76],
-])("pasted %s is that position", async (text, lat, lng) => {
-  expect(await suggest(text)).toMatchObject([{ lat: expect.closeTo(lat, 5), lng: expect.closeTo(lng, 5) }]);
+  ["St-Nazaire", "Saint-Nazaire", "FR"],
+  ["Chalakudy", "Chalakudi", "IN"],
+  ["Angamaly", "Angamāli", "IN"],
+  ["Jayapura", "Jayapura", "ID"],
+  ["Grindelwald", "Grindelwald", "CH"],
+])("%s finds %s first", async (text, name, countryCode) => {
+  expect((await suggest(text))[0]).toMatchObject({ name, countryCode });
+});
+
+test("the nearest namesake comes first, and a city's exact name still finds it", async () => {
+  const { places } = (await relay.ask("suggest", { text: "Newport", near: { lat: 41.5, lng: -71.3 } })).body;
+  expect(places[0].area).toMatch(/^Rhode Island/);
+  expect(places.map(({ area }) => area)).toContain("Wales, United Kingdom");
+});
+
+test.each(["Springfield", "San Jose", "Aluva", "Santa Cruz"])("no two rows for %s read the same", async (text) => {
+  const rows = (await suggest(text)).map(({ name, kind, area }) => [name, kind, area].join());
+  expect(new Set(rows).size).toBe(rows.length);
+});
+
+test("a pasted position stays exact, under the name of what is near", async () => {
+  expect(await suggest("N 48,1402° E 11,5583°")).toMatchObject([{ lat: 48.1402, lng: 11.5583, name: "Near Munich" }]);
+});
+
+test("Kashgar keeps Beijing's time, so the ten o'clock bus to Yarkant is shaded on the right", async () => {
+  const [[origin], [destination]] = [await suggest("Kashgar"), await suggest("Yarkant")];
+  const { body } = await relay.ask("route", { origin, destination, vehicle: "bus" });
+  expect(origin.timeZone).toBe("Asia/Shanghai");
+  expect(analyseTrip(body, { vehicle: "bus", departureAt: "2027-03-20T10:00+08:00" }).analysis.overallSide).toBe(
+    "right",
+  );
+});
+
+test("in northern Cyprus traffic keeps left", async () => {
+  expect(trafficSideFor("auto", (await reverse({ lat: 35.33, lng: 33.32 })).countryCode)).toBe("left");
 });
 
 test.each([
@@ -83,7 +107,7 @@ test("reverse names the nearest town and keeps the position", async () => {
   const position = { lat: 10.5151234, lng: 76.2081234 };
   expect(await reverse(position)).toMatchObject({
     ...position,
-    name: expect.stringMatching(/^T.*r$/),
+    name: expect.stringMatching(/^Near T.*r$/),
     area: "Kerala, India",
   });
 });

@@ -1,15 +1,6 @@
 import { at, draw, lengthKm, metres, tunnelKm, turnsBack } from "../testing/drawing";
 import { sum } from "../testing/replies";
-import { railRouter } from "./router";
-import { tracksFromOpl } from "./tracks";
-
-const RAIL = "railway=rail";
-
-async function rideOn(lines, ...places) {
-  const [origin, ...stops] = places.map((place) => at(...place));
-  return railRouter(await tracksFromOpl(lines))({ origin, destination: stops.pop(), stops, vehicle: "train" });
-}
-const ride = (ways, ...places) => rideOn(draw(ways).located, ...places);
+import { RAIL, ride, rideOn } from "../testing/railway";
 
 // Two branches, from the north-west and the south-west, meet at a terminus.
 const BRANCHES = [
@@ -125,10 +116,20 @@ test.each([
 });
 
 test("a line that leaves the extract and comes back is not joined by a straight line", async () => {
-  const [line] = draw([[RAIL, [0, 0], [10, 0], [15, 9], [20, 0], [30, 0]]]).located;
+  const line = draw([[RAIL, [0, 0], [10, 0], [15, 9], [20, 0], [30, 0]]]).located.at(-1);
   const clipped = [line.replace(/n3x[^,]+/, "n3xy")];
-  expect(await rideOn(clipped, [0, 0], [30, 0])).toBeNull();
-  expect(await rideOn(clipped, [20, 0], [30, 0])).toHaveLength(1);
+  expect(
+    await rideOn(clipped, [
+      [0, 0],
+      [30, 0],
+    ]),
+  ).toBeNull();
+  expect(
+    await rideOn(clipped, [
+      [20, 0],
+      [30, 0],
+    ]),
+  ).toHaveLength(1);
 });
 
 test("two nodes at one position do not break the line", async () => {

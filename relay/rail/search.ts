@@ -1,67 +1,85 @@
 import FlatQueue from "flatqueue";
-import { signedDeg } from "../../src/lib";
-import type { Passage } from "./network";
-import type { Platform } from "./platforms";
+import { metresBetween } from "../../src/lib";
+import { pieceCostSec, pointAt, type Platform, type RailMap } from "./railMap";
+import { MAX_SWITCH_DEG, MIN_REVERSAL_DEG, turnDeg } from "./turns";
 
-/** Points turn a train by a few degrees; a crossing at a wider angle is no way through. */
-const MAX_SWITCH_DEG = 50;
-const MIN_REVERSAL_DEG = 150;
 /** A false reversal flips the answer, so one must save this much before it is believed. */
-const REVERSAL_COST_SEC = 30 * 60;
-/** Less at a stop, because that is where trains really do reverse. */
-const STOP_REVERSAL_COST_SEC = 5 * 60;
-const WALK_SEC_PER_METRE = 0.7;
+const REVERSAL_COST_SEC = 60 * 60;
 
-export type Ride = { board: Platform; passages: Passage[]; alight: Platform };
+/** A platform taken one way, with what it costs the rider to use it. */
+export type Call = { platform: Platform; passage: number; costSec: number };
+export type Ride = { board: Call; passages: number[]; alight: Call };
 
-/** The train is entering `passage`, or boards on it if there is no step before. */
-type Step = { passage: Passage; board: Platform; before: Step | null; startM: number; costSec: number };
+/** A* over passages, not junctions, so that it knows which way the train is moving. `isStopped` ends it early. */
+export function quickestRide(map: RailMap, boards: Call[], alights: Call[], isStopped: () => boolean): Ride | null {
+  const { costSec, entryDeg, sibling, firstPoint } = map;
+  const goal = alights[0].platform.position;
+  const goalRadiusM = Math.max(...alights.map(({ platform }) => metresBetween(platform.position, goal)));
+  const leastSecondsFrom = (passage: number): number => {
+    const start = pointAt(map, passage & 1 ? firstPoint[(passage >> 1) + 1] - 1 : firstPoint[passage >> 1]);
+    return (Math.max(0, metresBetween(start, goal) - goalRadiusM) * 3.6) / map.topKmh;
+  };
 
-function turnDeg(fromDeg: number, toDeg: number): number {
-  return Math.abs(signedDeg(toDeg - fromDeg));
-}
+  // By passage: the cost of reaching its start, and the passage before it, or else ~ the index of the boarding.
+  const reachedSec = new Float64Array(costSec.length).fill(Infinity);
+  const before = new Int32Array(costSec.length);
+  const isSettled = new Uint8Array(costSec.length);
+  const queue = new FlatQueue<number>();
 
-export function secondsOn({ track }: Passage, metres: number): number {
-  return (metres * 3.6) / track.kmh;
-}
-
-/** Dijkstra's search over passages, not junctions, so that it knows which way the train is moving. */
-export function quickestRide(starts: Platform[], ends: Platform[], arrivingDeg?: number): Ride | null {
-  const endOn = new Map(ends.map((end) => [end.passage, end]));
-  const entered = new Set<Passage>();
-  const queue = new FlatQueue<Step>();
-  for (const board of starts) {
-    const turnsBack = arrivingDeg !== undefined && turnDeg(arrivingDeg, board.headingDeg) > 90;
-    const costSec = board.walkM * WALK_SEC_PER_METRE + (turnsBack ? STOP_REVERSAL_COST_SEC : 0);
-    queue.push({ passage: board.passage, board, before: null, startM: board.alongM, costSec }, costSec);
+  function leave(passage: number, atSec: number, from: number): void {
+    const exitDeg = entryDeg[passage ^ 1] + 180;
+    let next = passage ^ 1;
+    do {
+      const turn = turnDeg(exitDeg, entryDeg[next]);
+      const nextSec = atSec + (turn >= MIN_REVERSAL_DEG ? REVERSAL_COST_SEC : turn > MAX_SWITCH_DEG ? Infinity : 0);
+      if (nextSec < reachedSec[next] && !isSettled[next]) {
+        reachedSec[next] = nextSec;
+        before[next] = from;
+        queue.push(next, nextSec + leastSecondsFrom(next));
+      }
+      next = sibling[next];
+    } while (next !== (passage ^ 1));
   }
 
-  let best: { step: Step; alight: Platform } | null = null;
+  const ends = alights.map((alight) => ({ alight, alongSec: secondsAlong(map, alight) }));
+  const endsOn = new Set(alights.map(({ passage }) => passage));
+  let best: { alight: Call; from: number } | undefined;
   let bestSec = Infinity;
-  for (let step = queue.pop(); step && step.costSec < bestSec; step = queue.pop()) {
-    const { passage, board, startM, costSec } = step;
-    if (step.before) {
-      if (entered.has(passage)) continue;
-      entered.add(passage);
+  function alightOn(passage: number, startSec: number, from: number, pastSec = -1): void {
+    for (const { alight, alongSec } of ends) {
+      const totalSec = startSec + alongSec + alight.costSec;
+      if (alight.passage === passage && alongSec > pastSec && totalSec < bestSec)
+        [best, bestSec] = [{ alight, from }, totalSec];
     }
+  }
 
-    const alight = endOn.get(passage);
-    if (alight && alight.alongM >= startM) {
-      const totalSec = costSec + secondsOn(passage, alight.alongM - startM) + alight.walkM * WALK_SEC_PER_METRE;
-      if (totalSec < bestSec) [best, bestSec] = [{ step, alight }, totalSec];
-    }
-
-    const exitSec = costSec + secondsOn(passage, passage.metres - startM);
-    for (const next of passage.next) {
-      const turn = turnDeg(passage.exitDeg, next.entryDeg);
-      if (entered.has(next) || (turn > MAX_SWITCH_DEG && turn < MIN_REVERSAL_DEG)) continue;
-      const nextSec = exitSec + (turn >= MIN_REVERSAL_DEG ? REVERSAL_COST_SEC : 0);
-      queue.push({ passage: next, board, before: step, startM: 0, costSec: nextSec }, nextSec);
-    }
+  boards.forEach((board, index) => {
+    const alongSec = secondsAlong(map, board);
+    alightOn(board.passage, board.costSec - alongSec, ~index, alongSec);
+    leave(board.passage, board.costSec - alongSec + costSec[board.passage], ~index);
+  });
+  while ((queue.peekValue() ?? Infinity) < bestSec) {
+    if (isStopped()) return null;
+    const passage = queue.pop()!;
+    if (isSettled[passage]) continue;
+    isSettled[passage] = 1;
+    if (endsOn.has(passage)) alightOn(passage, reachedSec[passage], passage);
+    leave(passage, reachedSec[passage] + costSec[passage], passage);
   }
   if (!best) return null;
 
-  const passages: Passage[] = [];
-  for (let step: Step | null = best.step; step; step = step.before) passages.push(step.passage);
-  return { board: best.step.board, passages: passages.reverse(), alight: best.alight };
+  const passages: number[] = [];
+  let step = best.from;
+  for (; step >= 0; step = before[step]) passages.push(step);
+  const board = boards[~step];
+  return { board, passages: [board.passage, ...passages.reverse()], alight: best.alight };
+}
+
+/** From the start of the call's passage to its platform. */
+function secondsAlong(map: RailMap, { platform: { line, piece, position }, passage }: Call): number {
+  const backwards = passage & 1;
+  let seconds = pieceCostSec(map, piece, backwards, metresBetween(pointAt(map, piece + backwards), position));
+  const [first, end] = backwards ? [piece + 1, map.firstPoint[line + 1] - 1] : [map.firstPoint[line], piece];
+  for (let each = first; each < end; each++) seconds += pieceCostSec(map, each, backwards);
+  return seconds;
 }

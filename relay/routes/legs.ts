@@ -1,14 +1,21 @@
-import type { PathLeg } from "../../src/types/trip";
+import { metresBetween } from "../../src/lib";
+import { NEGLIGIBLE_GAP_METRES } from "../../src/types/limits";
+import type { PathLeg, Position } from "../../src/types/trip";
 
 /** A place farther than this from any road or track has no route; Valhalla alone would reach 35 km. */
 export const MAX_SNAP_METRES = 5000;
 
+/** A leg whose two ends, together, miss its places by more than this is some other trip. */
+export function allowedMissM(from: Position, to: Position): number {
+  return Math.max(NEGLIGIBLE_GAP_METRES, metresBetween(from, to) / 4);
+}
+
 /** From one flag per piece to ranges of point indices. */
-export function coveredRanges(covered: boolean[]): [number, number][] {
+export function rangesOf(flags: boolean[]): [number, number][] {
   const ranges: [number, number][] = [];
-  covered.forEach((isCovered, piece) => {
-    if (!isCovered) return;
-    if (covered[piece - 1]) ranges[ranges.length - 1][1]++;
+  flags.forEach((isSet, piece) => {
+    if (!isSet) return;
+    if (flags[piece - 1]) ranges[ranges.length - 1][1]++;
     else ranges.push([piece, piece + 1]);
   });
   return ranges;

@@ -3,10 +3,16 @@ import { ROAD, trip } from "../testing/replies";
 import { localRoads } from "./roads";
 
 const ask = (roads) => roads(trip(), new AbortController().signal);
-const failing = (code) => localRoads({ route: () => Promise.reject(Object.assign(new Error("Failed"), { code })) });
+const failing = (code, lastEdges = [{}]) =>
+  localRoads({
+    route: () => Promise.reject(Object.assign(new Error("Failed"), { code })),
+    locate: async () => [{ edges: [{}] }, { edges: lastEdges }],
+  });
 
 test("the local map's refusals mean no way, and its other errors are failures", async () => {
-  for (const code of [154, 170, 171, 442]) expect(await ask(failing(code))).toBeNull();
+  for (const code of [170, 442]) expect(await ask(failing(code))).toEqual({});
+  expect(await ask(failing(154))).toEqual({ reason: "too-far" });
+  for (const code of [154, 171]) expect(await ask(failing(code, null))).toEqual({ reason: "off-map", place: 1 });
   await expect(ask(failing(499))).rejects.toThrow("Failed");
 });
 

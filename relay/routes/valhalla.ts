@@ -1,16 +1,19 @@
-import { decode } from "@googlemaps/polyline-codec";
 import * as v from "valibot";
-import { placesInOrder } from "../../src/lib";
+import { metresBetween, placesInOrder } from "../../src/lib";
 import { numberWithin, pathLegSchema } from "../../src/types/messages";
+import { fromPolyline } from "../../src/types/polyline";
 import type { Itinerary, PathLeg, Position, Vehicle } from "../../src/types/trip";
-import { coveredRanges, MAX_SNAP_METRES, roundToMillis } from "./legs";
+import { MAX_SNAP_METRES, rangesOf, roundToMillis } from "./legs";
+import { roadTimes, TOP_KMH, type RoadPiece } from "./roadTimes";
 
+// Valhalla's "auto" is the car. Its scooter is the costing that keeps off motorways.
 const CAR = { costing: "auto" };
+// Left to itself, it also keeps off main roads, and off any road that is faster than its top speed.
+const AUTO_OPTIONS = { top_speed: TOP_KMH.auto, speed_penalty_factor: 0, use_primary: 1, use_hills: 1 };
 const COSTING: Record<Vehicle, object> = {
-  // Valhalla's "auto" is the car. Its scooter is the costing that keeps off motorways.
   car: CAR,
-  auto: { costing: "motor_scooter", costing_options: { motor_scooter: { top_speed: 45 } } },
-  bus: { costing: "bus", costing_options: { bus: { top_speed: 60 } } },
+  auto: { costing: "motor_scooter", costing_options: { motor_scooter: AUTO_OPTIONS } },
+  bus: { costing: "bus" },
   train: CAR,
 };
 
@@ -45,13 +48,14 @@ export function readValhallaReply(reply: unknown, itinerary: Itinerary<Position>
   // Two places that snap to one point give a leg of no length.
   if (!route || route.legs.some((leg) => leg.distance === 0)) return null;
 
-  const points = decode(route.geometry, 6).map(([lat, lng]) => ({ lat, lng }));
+  const points = fromPolyline(route.geometry);
   let first = 0;
   const legs = route.legs.map((leg) => {
     const last = first + leg.annotation.duration.length;
+    if (last >= points.length) throw new RangeError("The route's shape is shorter than its legs.");
     const legPoints = points.slice(first, last + 1);
     first = last;
-    return v.parse(pathLegSchema, toLeg(leg, legPoints));
+    return v.parse(pathLegSchema, toLeg(leg, legPoints, itinerary.vehicle));
   });
   if (first !== points.length - 1 || legs.length !== itinerary.stops.length + 1) {
     throw new RangeError("The route's shape does not match its legs.");
@@ -59,24 +63,33 @@ export function readValhallaReply(reply: unknown, itinerary: Itinerary<Position>
   return legs;
 }
 
-function toLeg(
-  { duration, distance, annotation, steps }: v.InferOutput<typeof legSchema>,
-  points: Position[],
-): PathLeg {
+function toLeg(leg: v.InferOutput<typeof legSchema>, points: Position[], vehicle: Vehicle): PathLeg {
+  const pieces = piecesOf(leg, points);
+  return {
+    points,
+    distanceM: Math.round(leg.distance),
+    tunnels: rangesOf(pieces.map(({ isTunnel }) => isTunnel)),
+    ferries: rangesOf(pieces.map(({ isFerry }) => isFerry)),
+    ...roundToMillis(roadTimes(pieces, vehicle)),
+  };
+}
+
+function piecesOf({ duration, annotation, steps }: v.InferOutput<typeof legSchema>, points: Position[]): RoadPiece[] {
   const times = [...annotation.duration];
-  const covered = times.map(() => false);
+  const classesOf = times.map((): string[] => []);
   const intersections = steps.flatMap((step) => step.intersections);
   intersections.forEach(({ geometry_index: index, turn_duration: turnSec, classes }, i) => {
     // The pieces' own times leave out the turns, which are up to a seventh of a trip in town.
     if (index < times.length) times[index] += turnSec;
-    if (classes.includes("tunnel")) covered.fill(true, index, intersections[i + 1]?.geometry_index);
+    classesOf.fill(classes, index, intersections[i + 1]?.geometry_index);
   });
 
   const scale = duration / (times.reduce((sum, time) => sum + time, 0) || 1);
-  return {
-    points,
-    distanceM: Math.round(distance),
-    tunnels: coveredRanges(covered),
-    ...roundToMillis(times.map((time) => time * scale)),
-  };
+  return classesOf.map((classes, i) => ({
+    seconds: times[i] * scale,
+    metres: metresBetween(points[i], points[i + 1]),
+    isMotorway: classes.includes("motorway"),
+    isTunnel: classes.includes("tunnel"),
+    isFerry: classes.includes("ferry"),
+  }));
 }

@@ -1,3 +1,6 @@
+import { execFileSync } from "node:child_process";
+import { join } from "node:path";
+
 export const METRES_PER_DEG = 111_195;
 
 /** A position so many kilometres east and north of a point on the equator, where a degree is the same both ways. */
@@ -6,15 +9,27 @@ export const at = (eastKm, northKm) => ({
   lng: +(20 + (eastKm * 1000) / METRES_PER_DEG).toFixed(6),
 });
 
-/** Ways, each `[tags, ...[eastKm, northKm]]`, as OPL. Ways that share a position share its node. */
-export function draw(ways) {
+/**
+ * Ways, each `[tags, ...[eastKm, northKm]]`, and tagged nodes, each `[tags, [eastKm, northKm]]`, as OPL.
+ * Whatever shares a position shares its node.
+ */
+export function draw(ways, taggedNodes = []) {
   const ids = new Map();
   const idOf = (point) => ids.get(`${point}`) ?? ids.set(`${point}`, ids.size + 1).size;
   const location = (point) => `x${at(...point).lng} y${at(...point).lat}`;
   const lines = (node) => ways.map(([tags, ...points], i) => `w${i + 1} v1 T${tags} N${points.map(node)}`);
   const located = lines((point) => `n${idOf(point)}${location(point).replace(" ", "")}`);
-  const nodes = [...ids].map(([key, id]) => `n${id} v1 T ${location(key.split(",").map(Number))}`);
-  return { located, file: [...nodes, ...lines((point) => `n${idOf(point)}`), ""].join("\n") };
+  const tagsOf = new Map(taggedNodes.map(([tags, point]) => [idOf(point), tags]));
+  const nodes = [...ids].map(
+    ([key, id]) => `n${id} v1 T${tagsOf.get(id) ?? ""} ${location(key.split(",").map(Number))}`,
+  );
+  return { located: [...nodes, ...located], file: [...nodes, ...lines((point) => `n${idOf(point)}`), ""].join("\n") };
+}
+
+export function extractOf(folder, name, ways, taggedNodes = []) {
+  const file = join(folder, `${name}.osm.pbf`);
+  execFileSync("osmium", ["cat", "-F", "opl", "-o", file], { input: draw(ways, taggedNodes).file });
+  return file;
 }
 
 /** Haversine, written apart from the code under test. */

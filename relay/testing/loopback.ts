@@ -58,8 +58,13 @@ export async function startRelay(env = {}) {
   return { ...relay, ask: (name, body) => post(`${relay.url}/api/${name}`, body) };
 }
 
-export async function until(condition) {
-  for (const deadline = Date.now() + 5000; !condition(); await sleep(10)) {
+export async function withRelay(env, check) {
+  const relay = await startRelay(env);
+  await check(relay).finally(relay.stop);
+}
+
+export async function until(condition, limitMs = 5000) {
+  for (const deadline = Date.now() + limitMs; !condition(); await sleep(10)) {
     if (Date.now() > deadline) throw new Error(`Never came true: ${condition}`);
   }
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
-import { BUTTON_WIDTH, FIELD_RADIUS } from "../theme/metrics";
-import { usePalette } from "../theme/palette";
+import { BUTTON_WIDTH, FIELD_RADIUS } from "@/theme/metrics";
+import { usePalette } from "@/theme/palette";
 import { LineIcon, type IconName } from "./LineIcon";
 import { Tap } from "./Tap";
 import { Words } from "./Words";

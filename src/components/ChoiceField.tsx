@@ -1,8 +1,8 @@
 import { Picker } from "@react-native-picker/picker";
 import { useState, type ReactElement } from "react";
 import { Platform, StyleSheet, View } from "react-native";
-import { TEXT_STYLES } from "../theme/metrics";
-import { usePalette } from "../theme/palette";
+import { TEXT_STYLES } from "@/theme/metrics";
+import { usePalette } from "@/theme/palette";
 import { FieldFrame } from "./FieldFrame";
 import { LineIcon, type IconName } from "./LineIcon";
 import { Tap } from "./Tap";

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useClock, usePhrases } from "../state/wording";
-import { deviceZone, hasPassed, instantOf, isOnDeviceTime, type WallClock } from "../time/zones";
-import type { Place } from "../types/trip";
+import { useClock, usePhrases } from "@/state/wording";
+import { deviceZone, hasPassed, instantOf, isOnDeviceTime, type WallClock } from "@/time/zones";
+import type { Place } from "@/types/trip";
 import { useNow } from "./useNow";
 import { WallClockInput } from "./WallClockInput";
 import { Words } from "./Words";

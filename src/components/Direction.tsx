@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { Platform, View, type ViewProps } from "react-native";
-import { useLanguage } from "../i18n";
+import { useLanguage } from "@/i18n";
 
 /**
  * Lays its children out in the language's direction, with no restart.

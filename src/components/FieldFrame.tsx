@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View, type ViewStyle } from "react-native";
-import { FIELD_RADIUS } from "../theme/metrics";
-import { usePalette } from "../theme/palette";
+import { FIELD_RADIUS } from "@/theme/metrics";
+import { usePalette } from "@/theme/palette";
 import { LineIcon, type IconName } from "./LineIcon";
 import { Words } from "./Words";
 

@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import Svg, { Path } from "react-native-svg";
-import type { Light, Run } from "../lib";
-import { usePalette } from "../theme/palette";
+import type { Light, Run } from "@/lib";
+import { usePalette } from "@/theme/palette";
 import { Words } from "./Words";
 
 export const LIGHTS: Light[] = ["left", "right", "ahead_behind", "tunnel", "none_night"];

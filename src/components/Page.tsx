@@ -2,8 +2,8 @@ import { useId, type ReactElement, type ReactNode, type Ref } from "react";
 import { ScrollView, StyleSheet, View, type ViewStyle } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Svg, { Defs, LinearGradient, Rect, Stop } from "react-native-svg";
-import { CONTENT_WIDTH, SCREEN_MARGIN } from "../theme/metrics";
-import { usePalette } from "../theme/palette";
+import { CONTENT_WIDTH, SCREEN_MARGIN } from "@/theme/metrics";
+import { usePalette } from "@/theme/palette";
 
 const WASH_HEIGHT = 260;
 

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
-import { CARD_PADDING, CARD_RADIUS } from "../theme/metrics";
-import { usePalette } from "../theme/palette";
+import { CARD_PADDING, CARD_RADIUS } from "@/theme/metrics";
+import { usePalette } from "@/theme/palette";
 import { Words } from "./Words";
 
 type Props = {

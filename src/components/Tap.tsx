@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from "react-native";
-import { TOUCH_SIZE } from "../theme/metrics";
+import { TOUCH_SIZE } from "@/theme/metrics";
 import { LineIcon, type IconName } from "./LineIcon";
 
 const TARGET: ViewStyle = { minWidth: TOUCH_SIZE, minHeight: TOUCH_SIZE, justifyContent: "center" };

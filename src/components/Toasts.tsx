@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig } from "react-native-toast-message";
-import { BUTTON_WIDTH, FIELD_RADIUS, SCREEN_MARGIN } from "../theme/metrics";
-import { usePalette } from "../theme/palette";
+import { BUTTON_WIDTH, FIELD_RADIUS, SCREEN_MARGIN } from "@/theme/metrics";
+import { usePalette } from "@/theme/palette";
 import { Direction } from "./Direction";
 import { Words } from "./Words";
 

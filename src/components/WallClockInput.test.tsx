@@ -2,9 +2,9 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import { androidDialogs } from "../../testing/device";
 import { button, expectText, fill, launch, plan, tap, wait } from "../../testing/phoneRider";
-import { FIXED_PLACES } from "../services/standIn";
-import { useRecents } from "../state/recents";
-import { instantOf, wallClockAt } from "../time/zones";
+import { FIXED_PLACES } from "../../testing/standIn";
+import { useRecents } from "@/state/recents";
+import { instantOf, wallClockAt } from "@/time/zones";
 
 const { sydney, berlin } = FIXED_PLACES;
 const FIELD = /^Departure,/;

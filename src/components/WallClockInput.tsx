@@ -1,11 +1,11 @@
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { useState, type ReactElement } from "react";
 import { Platform, View } from "react-native";
-import { useLanguage } from "../i18n";
-import { usePreference } from "../state/preferences";
-import { useClock } from "../state/wording";
-import { usePalette } from "../theme/palette";
-import { engineZone, wallClockAt } from "../time/zones";
+import { useLanguage } from "@/i18n";
+import { usePreference } from "@/state/preferences";
+import { useClock } from "@/state/wording";
+import { usePalette } from "@/theme/palette";
+import { engineZone, wallClockAt } from "@/time/zones";
 import { FieldFrame } from "./FieldFrame";
 import { Tap } from "./Tap";
 import type { WallClockProps } from "./wallClockProps";

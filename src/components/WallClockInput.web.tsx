@@ -1,7 +1,7 @@
 import { useState, type CSSProperties, type ReactElement } from "react";
-import { useClock } from "../state/wording";
-import { usePalette } from "../theme/palette";
-import { wallClockAt } from "../time/zones";
+import { useClock } from "@/state/wording";
+import { usePalette } from "@/theme/palette";
+import { wallClockAt } from "@/time/zones";
 import { FieldFrame } from "./FieldFrame";
 import type { WallClockProps } from "./wallClockProps";
 import { Words } from "./Words";

@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import type { Problem } from "../services/placeRouteService";
-import { useFoundRoute, type FoundRoute } from "../state/routes";
-import type { ScreenParams } from "../types/screens";
+import type { Problem } from "@/services/placeRouteService";
+import { useFoundRoute, type FoundRoute } from "@/state/routes";
+import type { ScreenParams } from "@/types/screens";
 import { ActionButton } from "./ActionButton";
 import { Page } from "./Page";
 import { Panel } from "./Panel";

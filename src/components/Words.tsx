@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { Platform, Text, type TextProps, type TextStyle } from "react-native";
-import { useLanguage } from "../i18n";
-import { HEADLINE_MAX_SCALE, TEXT_STYLES } from "../theme/metrics";
-import { usePalette } from "../theme/palette";
+import { useLanguage } from "@/i18n";
+import { HEADLINE_MAX_SCALE, TEXT_STYLES } from "@/theme/metrics";
+import { usePalette } from "@/theme/palette";
 
 /** A phone mirrors "left" with the layout; a browser mirrors only "start". */
 const START = (Platform.OS === "web" ? "start" : "left") as TextStyle["textAlign"];

@@ -1,4 +1,4 @@
-import type { WallClock } from "../time/zones";
+import type { WallClock } from "@/time/zones";
 
 /** Shared by the phone's input and its web twin. */
 export type WallClockProps = {

@@ -1,8 +1,8 @@
 import type { TFunction } from "i18next";
-import { otherSide, type Note, type Sentence } from "../lib";
-import type { Clock } from "../time/clock";
-import { offsetAt } from "../time/zones";
-import type { Analysis, Leg, Place, SideChoice, Vehicle } from "../types/trip";
+import { otherSide, type Note, type Sentence } from "@/lib";
+import type { Clock } from "@/time/clock";
+import { offsetAt } from "@/time/zones";
+import type { Analysis, Leg, Place, SideChoice, Vehicle } from "@/types/trip";
 
 export const DOT = " · ";
 

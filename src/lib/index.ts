@@ -4,9 +4,17 @@ export type { RatedSeat, SunBand } from "./advice/seatChoice";
 export { legHint, type Sentence } from "./advice/sentences";
 export { trafficSideFor } from "./advice/traffic";
 export { RAD, signedDeg } from "./angles";
-export { backwardsPath, secondsAtTypicalSpeed, straightPath, TYPICAL_KMH } from "./route/approximate";
-export { findPlaceClash, isSameItinerary, isSamePlace, placesInOrder, reverseItinerary } from "./route/itinerary";
-export { metresBetween, shareNearest } from "./route/sphere";
+export { backwardsPath, straightPath } from "./route/approximate";
+export {
+  findPlaceClash,
+  isSameItinerary,
+  isSamePlace,
+  placesInOrder,
+  reverseItinerary,
+  roughly,
+} from "./route/itinerary";
+export { callsOnTheWay, secondsAlong } from "./route/serviceTimes";
+export { METRES_PER_DEG, metresBetween, shareNearest } from "./route/sphere";
 export type { SeatId } from "./seats/cabins";
 export { sunEventsBetween, type SunEvents } from "./sun/events";
 export { sunPosition } from "./sun/position";

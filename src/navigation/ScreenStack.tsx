@@ -2,16 +2,16 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useLanguage } from "../i18n";
-import { BestTimeScreen } from "../screens/best-time/BestTimeScreen";
-import { CompareScreen } from "../screens/compare/CompareScreen";
-import { HomeScreen } from "../screens/home/HomeScreen";
-import { ResultScreen } from "../screens/result/ResultScreen";
-import { RouteMapScreen } from "../screens/route-map/RouteMapScreen";
-import { SettingsScreen } from "../screens/settings/SettingsScreen";
-import { TimelineScreen } from "../screens/timeline/TimelineScreen";
-import { usePalette } from "../theme/palette";
-import type { ScreenParams } from "../types/screens";
+import { useLanguage } from "@/i18n";
+import { BestTimeScreen } from "@/screens/best-time/BestTimeScreen";
+import { CompareScreen } from "@/screens/compare/CompareScreen";
+import { HomeScreen } from "@/screens/home/HomeScreen";
+import { ResultScreen } from "@/screens/result/ResultScreen";
+import { RouteMapScreen } from "@/screens/route-map/RouteMapScreen";
+import { SettingsScreen } from "@/screens/settings/SettingsScreen";
+import { TimelineScreen } from "@/screens/timeline/TimelineScreen";
+import { usePalette } from "@/theme/palette";
+import type { ScreenParams } from "@/types/screens";
 import { TitleBar } from "./TitleBar";
 
 const Stack = createNativeStackNavigator<ScreenParams>();

@@ -3,12 +3,12 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { Direction } from "../components/Direction";
-import { IconTap } from "../components/Tap";
-import { Words } from "../components/Words";
-import { useLanguage } from "../i18n";
-import { CONTENT_WIDTH, SCREEN_MARGIN } from "../theme/metrics";
-import { usePalette } from "../theme/palette";
+import { Direction } from "@/components/Direction";
+import { IconTap } from "@/components/Tap";
+import { Words } from "@/components/Words";
+import { useLanguage } from "@/i18n";
+import { CONTENT_WIDTH, SCREEN_MARGIN } from "@/theme/metrics";
+import { usePalette } from "@/theme/palette";
 
 /** Our own, because it must grow with large text and follow a change of language without a restart. */
 export function TitleBar({ navigation, options, back }: NativeStackHeaderProps): ReactElement {

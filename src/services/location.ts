@@ -4,7 +4,7 @@ import {
   hasServicesEnabledAsync,
   requestForegroundPermissionsAsync,
 } from "expo-location";
-import type { Position } from "../types/trip";
+import type { Position } from "@/types/trip";
 
 const FIX_TIMEOUT_MS = 15_000;
 /** Without `maximumAge`, the web build accepts a position of any age. */

@@ -1,5 +1,5 @@
-import type { RefusalReason, RelayError } from "../types/messages";
-import type { Place, RoutePath, Vehicle } from "../types/trip";
+import type { RefusalReason, RelayError } from "@/types/messages";
+import type { Place, RoutePath, Vehicle } from "@/types/trip";
 
 /** "offline" means that the relay could not be reached; "unavailable", that it or its source failed. */
 export type Problem = "offline" | RelayError | RefusalReason;

@@ -1,10 +1,10 @@
 import { once } from "node:events";
 import { createServer } from "node:http";
 import { json } from "node:stream/consumers";
-import { straightPath } from "../lib";
-import { REFUSAL_REASONS, RELAY_ERRORS } from "../types/messages";
+import { straightPath } from "@/lib";
+import { REFUSAL_REASONS, RELAY_ERRORS } from "@/types/messages";
 import { relayClientAt } from "./relayClient";
-import { FIXED_PLACES } from "./standIn";
+import { FIXED_PLACES } from "../../testing/standIn";
 
 const { kochi, aluva, thrissur } = FIXED_PLACES;
 const PATH = straightPath({ origin: kochi, stops: [aluva], destination: thrissur, vehicle: "bus" });

@@ -1,8 +1,8 @@
 import { create, isAxiosError } from "axios";
 import * as v from "valibot";
-import { isKnownZone } from "../time/zones";
-import { failureSchema, reverseReplySchema, routePathSchema, suggestReplySchema, type Schema } from "../types/messages";
-import type { Place, Position } from "../types/trip";
+import { isKnownZone } from "@/time/zones";
+import { failureSchema, reverseReplySchema, routePathSchema, suggestReplySchema, type Schema } from "@/types/messages";
+import type { Place, Position } from "@/types/trip";
 import type { PlaceRouteService, Problem, Reply } from "./placeRouteService";
 
 const CALL_TIMEOUT_MS = 10_000;

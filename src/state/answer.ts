@@ -1,6 +1,6 @@
 import { useMemo } from "react";
-import { adviseRider, analyseTrip, placesInOrder, trafficSideFor, type Advice, type TripOutcome } from "../lib";
-import type { Leg, RoutePath, Side, TripRequest } from "../types/trip";
+import { adviseRider, analyseTrip, placesInOrder, trafficSideFor, type Advice, type TripOutcome } from "@/lib";
+import type { Leg, RoutePath, Side, TripRequest } from "@/types/trip";
 import { usePreference } from "./preferences";
 
 export type Trip = Omit<TripOutcome, "legs"> & {

@@ -1,8 +1,8 @@
 import { useEffect, useMemo } from "react";
-import { isoOf, sunEventsBetween } from "../lib";
-import { loadDaylight, saveDaylight, type DaylightCache } from "../storage/daylight";
-import { localDay } from "../time/zones";
-import type { Place } from "../types/trip";
+import { isoOf, sunEventsBetween } from "@/lib";
+import { loadDaylight, saveDaylight, type DaylightCache } from "@/storage/daylight";
+import { localDay } from "@/time/zones";
+import type { Place } from "@/types/trip";
 import { persist } from "./writes";
 
 const MAX_DAYS = 60;

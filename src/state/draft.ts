@@ -1,6 +1,6 @@
 import { create } from "zustand";
-import { defaultDepartureMs, deviceZone, instantOf, wallClockAt, type WallClock } from "../time/zones";
-import type { Place, TripRequest, Vehicle } from "../types/trip";
+import { defaultDepartureMs, deviceZone, instantOf, wallClockAt, type WallClock } from "@/time/zones";
+import type { Place, TripRequest, Vehicle } from "@/types/trip";
 
 /** The form on Home. It lives here so that it survives a failed search. */
 export type Draft = {

@@ -1,9 +1,9 @@
 import { useState } from "react";
-import { i18n } from "../i18n";
-import { findRider, type LocationProblem } from "../services/location";
-import { relay } from "../services/relay";
-import { deviceZone } from "../time/zones";
-import type { Place, Position } from "../types/trip";
+import { i18n } from "@/i18n";
+import { findRider, type LocationProblem } from "@/services/location";
+import { relay } from "@/services/relay";
+import { deviceZone } from "@/time/zones";
+import type { Place, Position } from "@/types/trip";
 import { setPlace, useDraft } from "./draft";
 
 /** "unnamed": the position is set, but the relay could not name it. */

@@ -1,8 +1,8 @@
 import { getCalendars } from "expo-localization";
 import { create } from "zustand";
-import { i18n, speak } from "../i18n";
-import { loadChoices, saveChoices } from "../storage/choices";
-import type { Settings } from "../types/trip";
+import { i18n, speak } from "@/i18n";
+import { loadChoices, saveChoices } from "@/storage/choices";
+import type { Settings } from "@/types/trip";
 import { notify } from "./notify";
 import { persist } from "./writes";
 

@@ -1,6 +1,6 @@
 import { asyncStorage, rows } from "../../testing/device";
 import { windingLeg } from "../../testing/windingLeg";
-import { FIXED_PLACES } from "../services/standIn";
+import { FIXED_PLACES } from "../../testing/standIn";
 import { notify } from "./notify";
 import { cachedPathFor, forgetAllTrips, forgetTrip, rememberTrip, restoreRecents, useRecents } from "./recents";
 import { newRequest } from "./requests";

@@ -1,8 +1,8 @@
 import { create } from "zustand";
-import { isSameItinerary, isSamePlace, placesInOrder } from "../lib";
-import { forgetSharedImage } from "../services/sharing";
-import { loadPath, loadRecents, removeAllTrips, removeRecents, savePath, saveRecent } from "../storage/trips";
-import type { Itinerary, Place, RecentSearch, RoutePath, TripRequest } from "../types/trip";
+import { isSameItinerary, isSamePlace, placesInOrder } from "@/lib";
+import { forgetSharedImage } from "@/services/sharing";
+import { loadPath, loadRecents, removeAllTrips, removeRecents, savePath, saveRecent } from "@/storage/trips";
+import type { Itinerary, Place, RecentSearch, RoutePath, TripRequest } from "@/types/trip";
 import { forgetDaylight } from "./daylight";
 import { queryClient } from "./queryClient";
 import { persist, writesSettled } from "./writes";

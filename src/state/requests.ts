@@ -1,6 +1,6 @@
-import { reverseItinerary } from "../lib";
-import { anHourAfter, isoInZone } from "../time/zones";
-import type { Itinerary, TripRequest } from "../types/trip";
+import { reverseItinerary } from "@/lib";
+import { anHourAfter, isoInZone } from "@/time/zones";
+import type { Itinerary, TripRequest } from "@/types/trip";
 
 /** A new id, so the request gets a route of its own. */
 export function newRequest({ origin, stops, destination, vehicle }: Itinerary, departureMs: number): TripRequest {

@@ -1,8 +1,8 @@
 import { useQuery } from "@tanstack/react-query";
-import { backwardsPath } from "../lib";
-import type { Reply } from "../services/placeRouteService";
-import { relay } from "../services/relay";
-import type { RoutePath, TripRequest } from "../types/trip";
+import { backwardsPath } from "@/lib";
+import type { Reply } from "@/services/placeRouteService";
+import { relay } from "@/services/relay";
+import type { RoutePath, TripRequest } from "@/types/trip";
 import { queryClient } from "./queryClient";
 import { cachedPathFor, rememberTrip } from "./recents";
 

@@ -1,10 +1,10 @@
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { useDebounce } from "use-debounce";
-import { useLanguage } from "../i18n";
-import type { Reply } from "../services/placeRouteService";
-import { relay } from "../services/relay";
-import { MAX_TEXT_LENGTH } from "../types/limits";
-import type { Place } from "../types/trip";
+import { useLanguage } from "@/i18n";
+import type { Reply } from "@/services/placeRouteService";
+import { relay } from "@/services/relay";
+import { MAX_TEXT_LENGTH } from "@/types/limits";
+import type { Place } from "@/types/trip";
 
 const MIN_CHARACTERS = 3;
 const DEBOUNCE_MS = 300;

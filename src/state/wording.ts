@@ -1,9 +1,9 @@
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { dateLocaleOf, useLanguage } from "../i18n";
-import { phrasesFor, type Phrases } from "../i18n/phrases";
-import { clockFor, type Clock } from "../time/clock";
-import type { TripRequest } from "../types/trip";
+import { dateLocaleOf, useLanguage } from "@/i18n";
+import { phrasesFor, type Phrases } from "@/i18n/phrases";
+import { clockFor, type Clock } from "@/time/clock";
+import type { TripRequest } from "@/types/trip";
 import { usePreference } from "./preferences";
 
 export function usePhrases(): Phrases {

@@ -1,4 +1,4 @@
-import { i18n } from "../i18n";
+import { i18n } from "@/i18n";
 import { notify } from "./notify";
 
 let pending: Promise<unknown> = Promise.resolve();

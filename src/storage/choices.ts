@@ -1,6 +1,6 @@
 import * as v from "valibot";
-import type { Schema } from "../types/messages";
-import type { Settings } from "../types/trip";
+import type { Schema } from "@/types/messages";
+import type { Settings } from "@/types/trip";
 import { encodeRecord, readRecord, writeRecord } from "./records";
 
 const orUnset = <T>(schema: Schema<T>): Schema<T | undefined> => v.fallback(v.optional(schema), undefined);

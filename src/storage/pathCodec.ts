@@ -1,7 +1,7 @@
 import { decode, encode } from "@googlemaps/polyline-codec";
 import * as v from "valibot";
-import { routePathSchema, type Schema } from "../types/messages";
-import type { RoutePath } from "../types/trip";
+import { routePathSchema, type Schema } from "@/types/messages";
+import type { RoutePath } from "@/types/trip";
 
 // The relay's own precision, so that a cached path gives exactly the answer that it first gave.
 const POSITION_DECIMALS = 6;

@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import * as v from "valibot";
-import type { Schema } from "../types/messages";
+import type { Schema } from "@/types/messages";
 
 const PREFIX = "sun-shade/";
 

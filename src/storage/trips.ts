@@ -1,8 +1,8 @@
 import * as v from "valibot";
-import { isKnownZone } from "../time/zones";
-import { MAX_STOPS } from "../types/limits";
-import { placeSchema, type Schema } from "../types/messages";
-import { VEHICLES, type RecentSearch, type RoutePath } from "../types/trip";
+import { isKnownZone } from "@/time/zones";
+import { MAX_STOPS } from "@/types/limits";
+import { placeSchema, type Schema } from "@/types/messages";
+import { VEHICLES, type RecentSearch, type RoutePath } from "@/types/trip";
 import { packPath, storedPathSchema } from "./pathCodec";
 import { encodeRecord, listRecords, readRecord, removeRecords, writeRecord, type RecordKey } from "./records";
 

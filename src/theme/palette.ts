@@ -1,5 +1,5 @@
 import { useColorScheme } from "react-native";
-import type { Light } from "../lib";
+import type { Light } from "@/lib";
 
 export type Palette = {
   isDark: boolean;

@@ -1,4 +1,4 @@
-import type { Settings } from "../types/trip";
+import type { Settings } from "@/types/trip";
 import { dateFormat, localDay, nearestMinuteMs } from "./zones";
 
 const DATE = { weekday: "short", day: "numeric", month: "short" } as const;

@@ -9,10 +9,26 @@ export type Exposure = Side | "ahead_behind" | "none_night";
 
 export type Position = { lat: number; lng: number };
 
+export const PLACE_KINDS = [
+  "station",
+  "stop",
+  "town",
+  "village",
+  "neighbourhood",
+  "street",
+  "landmark",
+  "position",
+] as const;
+/** "position" is where the rider stood or pasted, under the name of something near it. */
+export type PlaceKind = (typeof PLACE_KINDS)[number];
+
 export type Place = Position & {
   id: string;
   name: string;
-  /** Region and country, which tell namesakes apart: "Kerala, India". */
+  kind?: PlaceKind;
+  /** Set when only a town could name a position, so that "Near Newport" can be said in any language. */
+  nearTown?: string;
+  /** District, town, region and country, which tell namesakes apart: "Kochi, Kerala, India". */
   area?: string;
   countryCode: string | null;
   /** IANA name. */
@@ -36,6 +52,11 @@ export type PathLeg = {
   pieceDurationsSec?: number[];
   /** From point index, to point index. */
   tunnels?: [number, number][];
+  ferries?: [number, number][];
+  fromStation?: string;
+  toStation?: string;
+  /** The rider changes trains before this leg, so a sharp turn there is no reversal. */
+  newTrain?: boolean;
 };
 
 /** A route with no departure time, so one path serves every time that is tried. */

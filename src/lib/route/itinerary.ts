@@ -37,3 +37,8 @@ export function reverseItinerary<P extends Position>(outward: Itinerary<P>): Iti
     vehicle: outward.vehicle,
   };
 }
+
+/** To about a kilometre: enough to say where to search first, and too little to find a house. */
+export function roughly({ lat, lng }: Position): Position {
+  return { lat: +lat.toFixed(2), lng: +lng.toFixed(2) };
+}

@@ -1,8 +1,7 @@
 import type { PathLeg, Position } from "../../types/trip";
 import { RAD, signedDeg } from "../angles";
-import { EARTH_RADIUS_M, greatCircle, metresBetween } from "./sphere";
+import { greatCircle, METRES_PER_DEG, metresBetween } from "./sphere";
 
-const METRES_PER_DEG = EARTH_RADIUS_M * RAD;
 /** Up to this many degrees, a piece measured on a flat map is right to about one part in a million. */
 const FLAT_DEG = 0.1;
 const SUBDIVISION_METRES = 2000;

@@ -2,6 +2,7 @@ import type { Position } from "../../types/trip";
 import { RAD, signedDeg } from "../angles";
 
 export const EARTH_RADIUS_M = 6_371_008.8;
+export const METRES_PER_DEG = EARTH_RADIUS_M * RAD;
 
 /** Great-circle distance, by the haversine formula. */
 export function metresBetween(a: Position, b: Position): number {

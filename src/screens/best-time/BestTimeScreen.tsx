@@ -1,17 +1,17 @@
 import { useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { ApproximateNotice } from "../../components/ApproximateNotice";
-import { ChoiceField } from "../../components/ChoiceField";
-import { Page } from "../../components/Page";
-import { Panel } from "../../components/Panel";
-import { WithRoute } from "../../components/WithRoute";
-import { Words } from "../../components/Words";
-import { candidateCount, MAX_CANDIDATES, pickBestDeparture, scanDepartures, type ScanWindow } from "../../lib";
-import { leavingAt } from "../../state/requests";
-import { usePhrases, useTripClock } from "../../state/wording";
-import type { ScreenProps } from "../../types/screens";
-import type { RoutePath, TripRequest } from "../../types/trip";
+import { ApproximateNotice } from "@/components/ApproximateNotice";
+import { ChoiceField } from "@/components/ChoiceField";
+import { Page } from "@/components/Page";
+import { Panel } from "@/components/Panel";
+import { WithRoute } from "@/components/WithRoute";
+import { Words } from "@/components/Words";
+import { candidateCount, MAX_CANDIDATES, pickBestDeparture, scanDepartures, type ScanWindow } from "@/lib";
+import { leavingAt } from "@/state/requests";
+import { usePhrases, useTripClock } from "@/state/wording";
+import type { ScreenProps } from "@/types/screens";
+import type { RoutePath, TripRequest } from "@/types/trip";
 import { ScoreBar } from "./ScoreBar";
 
 const WINDOW_HOURS = Array.from({ length: 12 }, (_, i) => i + 1);

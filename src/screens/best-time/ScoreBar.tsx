@@ -2,15 +2,15 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Svg, { Rect } from "react-native-svg";
-import { Tap } from "../../components/Tap";
-import { Words } from "../../components/Words";
-import { useLanguage } from "../../i18n";
-import { DOT } from "../../i18n/phrases";
-import { usePhrases } from "../../state/wording";
-import { FIELD_RADIUS } from "../../theme/metrics";
-import { usePalette } from "../../theme/palette";
-import type { Clock } from "../../time/clock";
-import type { ScanPoint } from "../../types/trip";
+import { Tap } from "@/components/Tap";
+import { Words } from "@/components/Words";
+import { useLanguage } from "@/i18n";
+import { DOT } from "@/i18n/phrases";
+import { usePhrases } from "@/state/wording";
+import { FIELD_RADIUS } from "@/theme/metrics";
+import { usePalette } from "@/theme/palette";
+import type { Clock } from "@/time/clock";
+import type { ScanPoint } from "@/types/trip";
 
 const BAR_HEIGHT = 10;
 

@@ -1,13 +1,13 @@
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Panel } from "../../components/Panel";
-import { IconTap } from "../../components/Tap";
-import { Words } from "../../components/Words";
-import type { Trip } from "../../state/answer";
-import { usePhrases } from "../../state/wording";
-import { usePalette } from "../../theme/palette";
-import type { Clock } from "../../time/clock";
+import { Panel } from "@/components/Panel";
+import { IconTap } from "@/components/Tap";
+import { Words } from "@/components/Words";
+import type { Trip } from "@/state/answer";
+import { usePhrases } from "@/state/wording";
+import { usePalette } from "@/theme/palette";
+import type { Clock } from "@/time/clock";
 
 const SIDES = ["left", "right"] as const;
 

@@ -2,7 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { Linking } from "react-native";
 import { goOffline, location, relay } from "../../../testing/device";
 import { button, expectNoText, expectText, fill, launch, pick, tap, type, wait } from "../../../testing/phoneRider";
-import { FIXED_PLACES } from "../../services/standIn";
+import { FIXED_PLACES } from "../../../testing/standIn";
 
 const { kochi, rome, london } = FIXED_PLACES;
 

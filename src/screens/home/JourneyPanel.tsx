@@ -1,12 +1,12 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ActionButton } from "../../components/ActionButton";
-import { ChoiceField } from "../../components/ChoiceField";
-import { DepartureField } from "../../components/DepartureField";
-import { Panel } from "../../components/Panel";
-import { useNow } from "../../components/useNow";
-import { draftDeparture, useDraft } from "../../state/draft";
-import { VEHICLES } from "../../types/trip";
+import { ActionButton } from "@/components/ActionButton";
+import { ChoiceField } from "@/components/ChoiceField";
+import { DepartureField } from "@/components/DepartureField";
+import { Panel } from "@/components/Panel";
+import { useNow } from "@/components/useNow";
+import { draftDeparture, useDraft } from "@/state/draft";
+import { VEHICLES } from "@/types/trip";
 
 export function JourneyPanel(): ReactElement {
   const { t } = useTranslation();

@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { useFieldBox } from "../../components/FieldFrame";
-import { LineIcon, type IconName } from "../../components/LineIcon";
-import { Tap } from "../../components/Tap";
-import { Words } from "../../components/Words";
-import { usePhrases } from "../../state/wording";
-import { usePalette } from "../../theme/palette";
-import type { Place } from "../../types/trip";
+import { useFieldBox } from "@/components/FieldFrame";
+import { LineIcon, type IconName } from "@/components/LineIcon";
+import { Tap } from "@/components/Tap";
+import { Words } from "@/components/Words";
+import { usePhrases } from "@/state/wording";
+import { usePalette } from "@/theme/palette";
+import type { Place } from "@/types/trip";
 
 type Props = {
   icon: IconName;

@@ -1,21 +1,21 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, ScrollView, StyleSheet, TextInput, View } from "react-native";
-import { ActionButton } from "../../components/ActionButton";
-import { useFieldBox } from "../../components/FieldFrame";
-import { LineIcon, type IconName } from "../../components/LineIcon";
-import { Trouble, Waiting } from "../../components/Remark";
-import { Sheet } from "../../components/Sheet";
-import { Tap } from "../../components/Tap";
-import { Words } from "../../components/Words";
-import type { Problem } from "../../services/placeRouteService";
-import type { PlaceSlot } from "../../state/draft";
-import { recentPlaces, useRecents } from "../../state/recents";
-import { useSuggestions } from "../../state/suggestions";
-import { usePhrases } from "../../state/wording";
-import { TEXT_STYLES } from "../../theme/metrics";
-import { usePalette } from "../../theme/palette";
-import type { Place } from "../../types/trip";
+import { ActionButton } from "@/components/ActionButton";
+import { useFieldBox } from "@/components/FieldFrame";
+import { LineIcon, type IconName } from "@/components/LineIcon";
+import { Trouble, Waiting } from "@/components/Remark";
+import { Sheet } from "@/components/Sheet";
+import { Tap } from "@/components/Tap";
+import { Words } from "@/components/Words";
+import type { Problem } from "@/services/placeRouteService";
+import type { PlaceSlot } from "@/state/draft";
+import { recentPlaces, useRecents } from "@/state/recents";
+import { useSuggestions } from "@/state/suggestions";
+import { usePhrases } from "@/state/wording";
+import { TEXT_STYLES } from "@/theme/metrics";
+import { usePalette } from "@/theme/palette";
+import type { Place } from "@/types/trip";
 
 type Chooser = { onChoose: (place: Place) => void };
 

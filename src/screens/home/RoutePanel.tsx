@@ -1,14 +1,14 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Linking, Platform, StyleSheet, View } from "react-native";
-import { ActionButton } from "../../components/ActionButton";
-import { Panel } from "../../components/Panel";
-import { Trouble } from "../../components/Remark";
-import { Words } from "../../components/Words";
-import { useDraft, type PlaceSlot } from "../../state/draft";
-import { useMyLocation } from "../../state/myLocation";
-import { notify } from "../../state/notify";
-import { MAX_STOPS } from "../../types/limits";
+import { ActionButton } from "@/components/ActionButton";
+import { Panel } from "@/components/Panel";
+import { Trouble } from "@/components/Remark";
+import { Words } from "@/components/Words";
+import { useDraft, type PlaceSlot } from "@/state/draft";
+import { useMyLocation } from "@/state/myLocation";
+import { notify } from "@/state/notify";
+import { MAX_STOPS } from "@/types/limits";
 import { PlaceRow } from "./PlaceRow";
 import { StopList } from "./StopList";
 

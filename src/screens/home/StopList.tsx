@@ -3,10 +3,10 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue, type SharedValue } from "react-native-reanimated";
-import { IconTap } from "../../components/Tap";
-import { moveStop, removeStop } from "../../state/draft";
-import { usePalette } from "../../theme/palette";
-import type { Place } from "../../types/trip";
+import { IconTap } from "@/components/Tap";
+import { moveStop, removeStop } from "@/state/draft";
+import { usePalette } from "@/theme/palette";
+import type { Place } from "@/types/trip";
 import { PlaceRow } from "./PlaceRow";
 import { useSwipeGuard } from "./useSwipeGuard";
 

@@ -1,15 +1,15 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { ApproximateNotice } from "../../components/ApproximateNotice";
-import type { IconName } from "../../components/LineIcon";
-import { Panel } from "../../components/Panel";
-import { Remark } from "../../components/Remark";
-import { Words } from "../../components/Words";
-import type { Advice, Note } from "../../lib";
-import type { Trip } from "../../state/answer";
-import { usePhrases, useTripClock } from "../../state/wording";
-import { usePalette } from "../../theme/palette";
+import { ApproximateNotice } from "@/components/ApproximateNotice";
+import type { IconName } from "@/components/LineIcon";
+import { Panel } from "@/components/Panel";
+import { Remark } from "@/components/Remark";
+import { Words } from "@/components/Words";
+import type { Advice, Note } from "@/lib";
+import type { Trip } from "@/state/answer";
+import { usePhrases, useTripClock } from "@/state/wording";
+import { usePalette } from "@/theme/palette";
 import { SeatPlan } from "./seat-plan/SeatPlan";
 
 const NOTE_ICONS: Record<Note["kind"], IconName> = {

@@ -1,13 +1,13 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { Panel } from "../../components/Panel";
-import { Remark } from "../../components/Remark";
-import { Words } from "../../components/Words";
-import { DOT } from "../../i18n/phrases";
-import { legHint, otherSide } from "../../lib";
-import { useTrafficSide, type Trip } from "../../state/answer";
-import { usePhrases, useTripClock } from "../../state/wording";
+import { Panel } from "@/components/Panel";
+import { Remark } from "@/components/Remark";
+import { Words } from "@/components/Words";
+import { DOT } from "@/i18n/phrases";
+import { legHint, otherSide } from "@/lib";
+import { useTrafficSide, type Trip } from "@/state/answer";
+import { usePhrases, useTripClock } from "@/state/wording";
 
 export function LegPanels({ trip }: { trip: Trip }): ReactElement {
   const { t } = useTranslation();

@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { ActionButton } from "../../components/ActionButton";
-import type { IconName } from "../../components/LineIcon";
-import { Panel } from "../../components/Panel";
-import type { Advice } from "../../lib";
-import type { Trip } from "../../state/answer";
-import { returnRequest } from "../../state/requests";
-import type { ScreenProps } from "../../types/screens";
+import { ActionButton } from "@/components/ActionButton";
+import type { IconName } from "@/components/LineIcon";
+import { Panel } from "@/components/Panel";
+import type { Advice } from "@/lib";
+import type { Trip } from "@/state/answer";
+import { returnRequest } from "@/state/requests";
+import type { ScreenProps } from "@/types/screens";
 import { ShareSheet } from "./share/ShareSheet";
 
 type Props = { trip: Trip; advice: Advice; navigation: ScreenProps<"Result">["navigation"] };

@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Words } from "../../components/Words";
-import { DOT } from "../../i18n/phrases";
-import type { Trip } from "../../state/answer";
-import { usePhrases, useTripClock } from "../../state/wording";
-import { usePalette } from "../../theme/palette";
+import { Words } from "@/components/Words";
+import { DOT } from "@/i18n/phrases";
+import type { Trip } from "@/state/answer";
+import { usePhrases, useTripClock } from "@/state/wording";
+import { usePalette } from "@/theme/palette";
 
 export function TripHeading({ trip, cached }: { trip: Trip; cached: boolean }): ReactElement {
   const { t } = useTranslation();

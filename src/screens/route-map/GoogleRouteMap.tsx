@@ -2,9 +2,9 @@ import { useMemo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import MapView, { Marker, Polyline, PROVIDER_GOOGLE, type LatLng } from "react-native-maps";
-import { signedDeg } from "../../lib";
-import { usePalette } from "../../theme/palette";
-import type { Position } from "../../types/trip";
+import { signedDeg } from "@/lib";
+import { usePalette } from "@/theme/palette";
+import type { Position } from "@/types/trip";
 import { boundsOf, type MapProps } from "./drawing";
 
 const MARGIN = 1.3;

@@ -3,9 +3,9 @@ import type { LatLngTuple } from "leaflet";
 import { useMemo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { CircleMarker, MapContainer, Pane, Polyline, Tooltip, useMapEvent, ZoomControl } from "react-leaflet";
-import { LIGHTS } from "../../components/LightStrip";
-import { usePalette } from "../../theme/palette";
-import type { Position } from "../../types/trip";
+import { LIGHTS } from "@/components/LightStrip";
+import { usePalette } from "@/theme/palette";
+import type { Position } from "@/types/trip";
 import { boundsOf, unwrapLng, type MapPin, type MapProps } from "./drawing";
 import { pinLook } from "./pinLook";
 

@@ -2,10 +2,10 @@ import { useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet, View } from "react-native";
 import Svg, { Circle, Path } from "react-native-svg";
-import { LIGHTS } from "../../components/LightStrip";
-import { RAD } from "../../lib";
-import { usePalette } from "../../theme/palette";
-import type { Position } from "../../types/trip";
+import { LIGHTS } from "@/components/LightStrip";
+import { RAD } from "@/lib";
+import { usePalette } from "@/theme/palette";
+import type { Position } from "@/types/trip";
 import { boundsOf, unwrapLng, type MapProps } from "./drawing";
 import { pinLook } from "./pinLook";
 

@@ -2,8 +2,8 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { Platform, processColor } from "react-native";
 import { constants } from "../../../testing/device";
 import { launch, plan, tap } from "../../../testing/phoneRider";
-import { FIXED_PLACES } from "../../services/standIn";
-import { DAY } from "../../theme/palette";
+import { FIXED_PLACES } from "../../../testing/standIn";
+import { DAY } from "@/theme/palette";
 
 const { kochi, thrissur } = FIXED_PLACES;
 // North, then south: the morning sun is on the right, then on the left.

@@ -1,5 +1,5 @@
-import { joinIntoRuns, shapeOf, signedDeg, type Light } from "../../lib";
-import type { Leg, Position } from "../../types/trip";
+import { joinIntoRuns, shapeOf, signedDeg, type Light } from "@/lib";
+import type { Leg, Position } from "@/types/trip";
 
 export type MapLine = { light: Light; points: Position[] };
 export type MapPin = { kind: "start" | "stop" | "end"; title: string; position: Position };

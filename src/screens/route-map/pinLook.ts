@@ -1,4 +1,4 @@
-import type { Palette } from "../../theme/palette";
+import type { Palette } from "@/theme/palette";
 import type { MapPin } from "./drawing";
 
 /** A ring for the start, a small ring for a stop and a disc for the end. */

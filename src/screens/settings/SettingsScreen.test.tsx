@@ -12,8 +12,8 @@ import {
   select,
   tap,
 } from "../../../testing/phoneRider";
-import ar from "../../i18n/locales/ar.json";
-import de from "../../i18n/locales/de.json";
+import ar from "@/i18n/locales/ar.json";
+import de from "@/i18n/locales/de.json";
 
 /** The direction that the nearest view above an element sets. */
 const directionAt = (element) => StyleSheet.flatten(element.props.style)?.direction ?? directionAt(element.parent);

@@ -1,14 +1,14 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ActionButton } from "../../components/ActionButton";
-import { ChoiceField } from "../../components/ChoiceField";
-import { Page } from "../../components/Page";
-import { Panel } from "../../components/Panel";
-import { Words } from "../../components/Words";
-import { LANGUAGE_CODES, LANGUAGES } from "../../i18n/languages";
-import { notify } from "../../state/notify";
-import { choose, usePreference } from "../../state/preferences";
-import { forgetAllTrips } from "../../state/recents";
+import { ActionButton } from "@/components/ActionButton";
+import { ChoiceField } from "@/components/ChoiceField";
+import { Page } from "@/components/Page";
+import { Panel } from "@/components/Panel";
+import { Words } from "@/components/Words";
+import { LANGUAGE_CODES, LANGUAGES } from "@/i18n/languages";
+import { notify } from "@/state/notify";
+import { choose, usePreference } from "@/state/preferences";
+import { forgetAllTrips } from "@/state/recents";
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();

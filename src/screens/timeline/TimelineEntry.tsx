@@ -1,16 +1,16 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { LightStrip } from "../../components/LightStrip";
-import { LineIcon } from "../../components/LineIcon";
-import { Tap } from "../../components/Tap";
-import { Words } from "../../components/Words";
-import { DOT } from "../../i18n/phrases";
-import { usePhrases } from "../../state/wording";
-import { CARD_PADDING } from "../../theme/metrics";
-import { usePalette } from "../../theme/palette";
-import type { Clock } from "../../time/clock";
-import { nearestMinuteMs } from "../../time/zones";
+import { LightStrip } from "@/components/LightStrip";
+import { LineIcon } from "@/components/LineIcon";
+import { Tap } from "@/components/Tap";
+import { Words } from "@/components/Words";
+import { DOT } from "@/i18n/phrases";
+import { usePhrases } from "@/state/wording";
+import { CARD_PADDING } from "@/theme/metrics";
+import { usePalette } from "@/theme/palette";
+import type { Clock } from "@/time/clock";
+import { nearestMinuteMs } from "@/time/zones";
 import { mainLightOf, type TimelineRow } from "./rows";
 
 type Props = { row: TimelineRow; clock: Clock; onToggle: (key: string) => void };

@@ -1,5 +1,5 @@
-import { endMsOf, joinIntoRuns, lightOf, type Light, type Run } from "../../lib";
-import type { Leg, Segment } from "../../types/trip";
+import { endMsOf, joinIntoRuns, lightOf, type Light, type Run } from "@/lib";
+import type { Leg, Segment } from "@/types/trip";
 
 /** On a winding road the sun changes side every few seconds. Runs this brief share a row. */
 const BRIEF_MS = 90_000;

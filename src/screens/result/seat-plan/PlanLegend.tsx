@@ -2,10 +2,10 @@ import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Svg from "react-native-svg";
-import { Words } from "../../../components/Words";
-import type { Advice } from "../../../lib";
-import { usePalette } from "../../../theme/palette";
-import type { Side, Vehicle } from "../../../types/trip";
+import { Words } from "@/components/Words";
+import type { Advice } from "@/lib";
+import { usePalette } from "@/theme/palette";
+import type { Side, Vehicle } from "@/types/trip";
 import { Chair, Tick } from "./PlanMarks";
 import { PlanIcon } from "./VehicleBodies";
 

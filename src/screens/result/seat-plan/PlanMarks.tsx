@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { Circle, G, Path, Rect } from "react-native-svg";
-import { ICON_PATHS } from "../../../components/LineIcon";
-import type { SunBand } from "../../../lib";
-import { usePalette } from "../../../theme/palette";
-import type { Side } from "../../../types/trip";
+import { ICON_PATHS } from "@/components/LineIcon";
+import type { SunBand } from "@/lib";
+import { usePalette } from "@/theme/palette";
+import type { Side } from "@/types/trip";
 import { SEAT_WIDTH, type SeatBox } from "./layouts";
 import { PlanIcon } from "./VehicleBodies";
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { Circle, G, Path, Rect } from "react-native-svg";
-import { ICON_PATHS, type IconName } from "../../../components/LineIcon";
-import { usePalette, type Palette } from "../../../theme/palette";
-import type { Side, Vehicle } from "../../../types/trip";
+import { ICON_PATHS, type IconName } from "@/components/LineIcon";
+import { usePalette, type Palette } from "@/theme/palette";
+import type { Side, Vehicle } from "@/types/trip";
 import { CENTRE, PLAN_WIDTH } from "./layouts";
 
 type BodyProps = { driverSide: Side | null };

@@ -1,5 +1,5 @@
-import { RAD, type RatedSeat } from "../../../lib";
-import type { Vehicle } from "../../../types/trip";
+import { RAD, type RatedSeat } from "@/lib";
+import type { Vehicle } from "@/types/trip";
 
 // The plan is drawn in points at a fixed size, so that every seat is a full touch target.
 export const PLAN_WIDTH = 280;

@@ -1,14 +1,14 @@
 import { useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { ActionButton } from "../../../components/ActionButton";
-import { Sheet } from "../../../components/Sheet";
-import type { Advice } from "../../../lib";
-import type { ShareOutcome } from "../../../services/shareOutcome";
-import { shareImage, shareText } from "../../../services/sharing";
-import type { Trip } from "../../../state/answer";
-import { notify } from "../../../state/notify";
-import { CARD_RADIUS } from "../../../theme/metrics";
+import { ActionButton } from "@/components/ActionButton";
+import { Sheet } from "@/components/Sheet";
+import type { Advice } from "@/lib";
+import type { ShareOutcome } from "@/services/shareOutcome";
+import { shareImage, shareText } from "@/services/sharing";
+import type { Trip } from "@/state/answer";
+import { notify } from "@/state/notify";
+import { CARD_RADIUS } from "@/theme/metrics";
 import { TripCard } from "./TripCard";
 import { useSharedTexts } from "./useSharedTexts";
 

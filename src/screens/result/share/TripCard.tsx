@@ -1,15 +1,15 @@
 import { useMemo, type ReactElement, type Ref } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { ApproximateNotice } from "../../../components/ApproximateNotice";
-import { Direction } from "../../../components/Direction";
-import { LightLegend, LIGHTS, LightStrip } from "../../../components/LightStrip";
-import { Words } from "../../../components/Words";
-import { joinIntoRuns } from "../../../lib";
-import type { Trip } from "../../../state/answer";
-import { useTripClock } from "../../../state/wording";
-import { SCREEN_MARGIN } from "../../../theme/metrics";
-import { usePalette } from "../../../theme/palette";
+import { ApproximateNotice } from "@/components/ApproximateNotice";
+import { Direction } from "@/components/Direction";
+import { LightLegend, LIGHTS, LightStrip } from "@/components/LightStrip";
+import { Words } from "@/components/Words";
+import { joinIntoRuns } from "@/lib";
+import type { Trip } from "@/state/answer";
+import { useTripClock } from "@/state/wording";
+import { SCREEN_MARGIN } from "@/theme/metrics";
+import { usePalette } from "@/theme/palette";
 import type { SharedTexts } from "./useSharedTexts";
 
 /** The card that the rider sees is the one that is captured. */

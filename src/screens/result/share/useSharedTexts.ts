@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
-import { DOT } from "../../../i18n/phrases";
-import type { Advice } from "../../../lib";
-import type { Trip } from "../../../state/answer";
-import { usePhrases, useTripClock } from "../../../state/wording";
+import { DOT } from "@/i18n/phrases";
+import type { Advice } from "@/lib";
+import type { Trip } from "@/state/answer";
+import { usePhrases, useTripClock } from "@/state/wording";
 
 export type SharedTexts = {
   route: string;

@@ -1,6 +1,6 @@
-import { metresBetween, straightPath } from "../lib";
-import type { Place } from "../types/trip";
-import type { PlaceRouteService } from "./placeRouteService";
+import { metresBetween, straightPath } from "../src/lib";
+import type { Place } from "../src/types/trip";
+import type { PlaceRouteService } from "../src/services/placeRouteService";
 
 function town(name: string, lat: number, lng: number, countryCode: string, timeZone: string): Place {
   return { id: name.toLowerCase(), name, lat, lng, countryCode, timeZone };
