@@ -2,16 +2,23 @@ import { QueryClientProvider } from "@tanstack/react-query";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, useState, type ReactElement } from "react";
 import { ErrorBoundary } from "react-error-boundary";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Direction } from "@/components/Direction";
+import { GestureRoot } from "@/components/GestureRoot";
 import { Toasts } from "@/components/Toasts";
 import { CrashScreen } from "@/navigation/CrashScreen";
 import { ScreenStack } from "@/navigation/ScreenStack";
 import { resetDraft } from "@/state/draft";
 import { restoreStores } from "@/state/launch";
 import { queryClient } from "@/state/queryClient";
+import { forgetTab } from "@/storage/tab";
 import { usePalette } from "@/theme/palette";
+
+/** The form and the open screens go too, in case what they hold caused the error. */
+function startAfresh(): void {
+  resetDraft();
+  forgetTab();
+}
 
 export default function App(): ReactElement {
   const { ground } = usePalette();
@@ -19,12 +26,11 @@ export default function App(): ReactElement {
   useEffect(() => void restoreStores().then(() => setRestored(true)), []);
 
   return (
-    <GestureHandlerRootView style={{ flex: 1, backgroundColor: ground }}>
+    <GestureRoot style={{ flex: 1, backgroundColor: ground }}>
       <SafeAreaProvider>
         <QueryClientProvider client={queryClient}>
           <Direction style={{ flex: 1 }}>
-            {/* The form is emptied too, in case what it holds caused the error. */}
-            <ErrorBoundary FallbackComponent={CrashScreen} onReset={resetDraft}>
+            <ErrorBoundary FallbackComponent={CrashScreen} onReset={startAfresh}>
               {restored && <ScreenStack />}
             </ErrorBoundary>
           </Direction>
@@ -32,6 +38,6 @@ export default function App(): ReactElement {
           <StatusBar style="auto" />
         </QueryClientProvider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

@@ -6,6 +6,9 @@ const { RELAY_URL, PORT, GOOGLE_MAPS_ANDROID_KEY, GOOGLE_MAPS_IOS_KEY } = proces
 const APP_ID = "app.sunshade.planner";
 const GREEN = "#0A6B4A";
 const LOCATION_REASON = "Your location is used only to set the start of a trip.";
+// The App Store asks for this because expo-location links Core Motion. It causes no prompt.
+const MOTION_REASON = "Sun Shade does not use your motion data.";
+const PHOTOS_REASON = "A trip card is added to your photos only when you choose to save it.";
 
 /** Expo's template and some libraries add these. The app needs none of them. */
 const UNWANTED_PERMISSIONS = ["READ_EXTERNAL_STORAGE", "WRITE_EXTERNAL_STORAGE", "SYSTEM_ALERT_WINDOW", "VIBRATE"];
@@ -22,6 +25,8 @@ const config: ExpoConfig = {
     bundleIdentifier: APP_ID,
     infoPlist: {
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      // For "Save Image" in the share sheet.
+      NSPhotoLibraryAddUsageDescription: PHOTOS_REASON,
       // Keeps AsyncStorage, which holds the rider's places, out of iCloud.
       RCTAsyncStorageExcludeFromBackup: true,
     },
@@ -34,6 +39,8 @@ const config: ExpoConfig = {
   },
   web: { favicon: "./assets/icon.png", output: "single" },
   plugins: [
+    // Built with Xcode 27, an app without the scene life cycle crashes at launch.
+    ["expo-build-properties", { ios: { enableSceneSupport: true } }],
     ["expo-splash-screen", { image: "./assets/mark.png", imageWidth: 240, backgroundColor: GREEN }],
     [
       "expo-location",
@@ -41,7 +48,7 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: LOCATION_REASON,
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
-        motionUsagePermission: false,
+        motionUsagePermission: MOTION_REASON,
       },
     ],
     [

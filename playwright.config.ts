@@ -13,6 +13,8 @@ export default defineConfig({
   use: {
     viewport: { width: 390, height: 844 },
     actionTimeout: 15_000,
+    // A worker would hide requests from the tests that stand in for the relay.
+    serviceWorkers: "block",
     locale: "en-GB",
     timezoneId: "Asia/Kolkata",
     launchOptions: {

@@ -8,5 +8,6 @@ const platforms = ["--platform", "ios", "--platform", "android"];
 
 execFileSync(process.execPath, [EXPO_CLI, "export", ...platforms, ...bytecode, "--output-dir", "dist/phones"], {
   stdio: "inherit",
-  env: { ...process.env, ...QUIET_EXPO },
+  // These bundles are only a check, so any address will do. ".invalid" is reserved, and leads nowhere.
+  env: { RELAY_URL: "https://relay.invalid", ...process.env, ...QUIET_EXPO },
 });

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
-import { BUTTON_WIDTH, FIELD_RADIUS } from "@/theme/metrics";
+import { BUTTON_WIDTH, FIELD_RADIUS, SPACE } from "@/theme/metrics";
 import { usePalette } from "@/theme/palette";
 import { LineIcon, type IconName } from "./LineIcon";
 import { Tap } from "./Tap";
@@ -31,8 +31,8 @@ export function ActionButton({ label, onPress, kind = "tonal", icon, disabled, s
 }
 
 const styles = StyleSheet.create({
-  button: { flexDirection: "row", alignItems: "center", gap: 8, borderRadius: FIELD_RADIUS, maxWidth: "100%" },
-  solid: { minHeight: 52, padding: 12, width: "100%", maxWidth: BUTTON_WIDTH, alignSelf: "center" },
-  tonal: { minHeight: 48, paddingVertical: 8, paddingHorizontal: 16 },
-  link: { paddingVertical: 8, alignSelf: "flex-start", justifyContent: "flex-start" },
+  button: { flexDirection: "row", alignItems: "center", gap: SPACE.snug, borderRadius: FIELD_RADIUS, maxWidth: "100%" },
+  solid: { minHeight: 52, padding: SPACE.cosy, width: "100%", maxWidth: BUTTON_WIDTH, alignSelf: "center" },
+  tonal: { minHeight: 48, paddingVertical: SPACE.snug, paddingHorizontal: SPACE.roomy },
+  link: { paddingVertical: SPACE.snug, alignSelf: "flex-start", justifyContent: "flex-start" },
 });

@@ -1,7 +1,7 @@
 import { Picker } from "@react-native-picker/picker";
 import { useState, type ReactElement } from "react";
 import { Platform, StyleSheet, View } from "react-native";
-import { TEXT_STYLES } from "@/theme/metrics";
+import { SPACE, TEXT_STYLES } from "@/theme/metrics";
 import { usePalette } from "@/theme/palette";
 import { FieldFrame } from "./FieldFrame";
 import { LineIcon, type IconName } from "./LineIcon";
@@ -81,8 +81,8 @@ export function ChoiceField<Value extends string | number>({
 }
 
 const styles = StyleSheet.create({
-  value: { flex: 1, paddingVertical: 8 },
-  opener: { flex: 1, flexDirection: "row", alignItems: "center", gap: 8 },
+  value: { flex: 1, paddingVertical: SPACE.snug },
+  opener: { flex: 1, flexDirection: "row", alignItems: "center", gap: SPACE.snug },
   // Not quite 0: Android's screen reader skips a view that is wholly transparent.
   unseen: { width: "100%", height: "100%", opacity: Platform.OS === "android" ? 0.01 : 0, fontSize: 16 },
 });

@@ -2,7 +2,8 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useClock, usePhrases } from "@/state/wording";
-import { deviceZone, hasPassed, instantOf, isOnDeviceTime, type WallClock } from "@/time/zones";
+import { SPACE } from "@/theme/metrics";
+import { deviceZone, hasPassed, instantOf, isOnDeviceTime, nearestMinuteMs, type WallClock } from "@/time/zones";
 import type { Place } from "@/types/trip";
 import { useNow } from "./useNow";
 import { WallClockInput } from "./WallClockInput";
@@ -14,11 +15,13 @@ type Props = {
   utcMs: number;
   /** What was typed, if the caller keeps it. */
   typed?: WallClock | null;
+  /** When the way out ends, if this is the way back. */
+  notBeforeMs?: number;
   onChange: (utcMs: number, typed: WallClock) => void;
 };
 
 /** A time on the origin's clock, with what the rider should know about it. */
-export function DepartureField({ label, origin, utcMs, typed, onChange }: Props): ReactElement {
+export function DepartureField({ label, origin, utcMs, typed, notBeforeMs, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   const say = usePhrases();
   const zone = origin?.timeZone ?? deviceZone();
@@ -31,6 +34,9 @@ export function DepartureField({ label, origin, utcMs, typed, onChange }: Props)
   const hints = [
     reading?.skipped && reading.utcMs === utcMs && t("departure.skipped", { time: clock.time(utcMs) }),
     origin && !isOnDeviceTime(utcMs, zone) && say.zone(origin, utcMs),
+    notBeforeMs &&
+      utcMs < nearestMinuteMs(notBeforeMs) &&
+      t("departure.beforeOutward", { time: clock.time(notBeforeMs) }),
     hasPassed(utcMs, nowMs) && t("departure.past"),
   ].filter((hint) => typeof hint === "string");
 
@@ -40,7 +46,7 @@ export function DepartureField({ label, origin, utcMs, typed, onChange }: Props)
   }
 
   return (
-    <View style={{ gap: 4 }}>
+    <View style={{ gap: SPACE.tight }}>
       <WallClockInput label={label ?? t("departure.label")} utcMs={utcMs} zone={zone} onChange={change} />
       {hints.map((hint) => (
         <Words key={hint} look="small" tone="faintInk">

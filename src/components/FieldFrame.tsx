@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View, type ViewStyle } from "react-native";
-import { FIELD_RADIUS } from "@/theme/metrics";
+import { FIELD_RADIUS, SPACE } from "@/theme/metrics";
 import { usePalette } from "@/theme/palette";
 import { LineIcon, type IconName } from "./LineIcon";
 import { Words } from "./Words";
@@ -28,13 +28,13 @@ export function FieldFrame({ label, icon, focused, children }: Props): ReactElem
 }
 
 const styles = StyleSheet.create({
-  field: { gap: 4 },
+  field: { gap: SPACE.tight },
   box: {
     flexDirection: "row",
     alignItems: "center",
-    gap: 8,
+    gap: SPACE.snug,
     minHeight: 48,
-    paddingHorizontal: 12,
+    paddingHorizontal: SPACE.cosy,
     borderWidth: 1,
     borderRadius: FIELD_RADIUS,
   },

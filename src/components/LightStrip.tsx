@@ -1,43 +1,19 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
-import Svg, { Path } from "react-native-svg";
 import type { Light, Run } from "@/lib";
+import { SPACE } from "@/theme/metrics";
 import { usePalette } from "@/theme/palette";
+import { TimeBands } from "./TimeBands";
 import { Words } from "./Words";
 
-export const LIGHTS: Light[] = ["left", "right", "ahead_behind", "tunnel", "none_night"];
-const LENGTH = 1000;
+export const LIGHTS: Light[] = ["left", "right", "ahead_behind", "tunnel", "ferry", "none_night"];
 
 type StripProps = { runs: Pick<Run, "light" | "startMs" | "endMs">[]; upright?: boolean; style: StyleProp<ViewStyle> };
 
-/** Runs as bands of colour, in proportion to their time. One path a colour keeps a long trip cheap to draw. */
-export function LightStrip({ runs, upright, style }: StripProps): ReactElement {
-  const palette = usePalette();
-  const startMs = runs[0]?.startMs ?? 0;
-  const scale = LENGTH / Math.max(1, (runs[runs.length - 1]?.endMs ?? 0) - startMs);
-  const paths = new Map<Light, string>();
-  for (const run of runs) {
-    const from = ((run.startMs - startMs) * scale).toFixed(1);
-    const to = ((run.endMs - startMs) * scale).toFixed(1);
-    const band = upright ? `M0 ${from}H${LENGTH}V${to}H0z` : `M${from} 0V${LENGTH}H${to}V0z`;
-    paths.set(run.light, (paths.get(run.light) ?? "") + band);
-  }
-  return (
-    <View aria-hidden style={[styles.strip, style]}>
-      <Svg
-        style={StyleSheet.absoluteFill}
-        width="100%"
-        height="100%"
-        viewBox={`0 0 ${LENGTH} ${LENGTH}`}
-        preserveAspectRatio="none"
-      >
-        {[...paths].map(([light, d]) => (
-          <Path key={light} d={d} fill={palette.light[light]} />
-        ))}
-      </Svg>
-    </View>
-  );
+export function LightStrip({ runs, ...rest }: StripProps): ReactElement {
+  const { light } = usePalette();
+  return <TimeBands bands={runs.map((run) => ({ ...run, colour: light[run.light] }))} {...rest} />;
 }
 
 export function LightLabel({ light, look = "small" }: { light: Light; look?: "small" | "strong" }): ReactElement {
@@ -51,10 +27,11 @@ export function LightLabel({ light, look = "small" }: { light: Light; look?: "sm
   );
 }
 
-export function LightLegend({ lights }: { lights: Light[] }): ReactElement {
+/** Explains only the lights that are shown. */
+export function LightLegend({ shown }: { shown: Light[] }): ReactElement {
   return (
     <View style={styles.legend}>
-      {lights.map((light) => (
+      {LIGHTS.filter((light) => shown.includes(light)).map((light) => (
         <LightLabel key={light} light={light} />
       ))}
     </View>
@@ -62,8 +39,7 @@ export function LightLegend({ lights }: { lights: Light[] }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  strip: { borderRadius: 4, overflow: "hidden" },
-  legend: { flexDirection: "row", flexWrap: "wrap", columnGap: 16, rowGap: 4 },
-  entry: { flexDirection: "row", alignItems: "center", gap: 8, maxWidth: "100%" },
+  legend: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACE.roomy, rowGap: SPACE.tight },
+  entry: { flexDirection: "row", alignItems: "center", gap: SPACE.snug, maxWidth: "100%" },
   swatch: { width: 16, height: 8, borderRadius: 4 },
 });

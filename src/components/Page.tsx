@@ -2,7 +2,7 @@ import { useId, type ReactElement, type ReactNode, type Ref } from "react";
 import { ScrollView, StyleSheet, View, type ViewStyle } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Svg, { Defs, LinearGradient, Rect, Stop } from "react-native-svg";
-import { CONTENT_WIDTH, SCREEN_MARGIN } from "@/theme/metrics";
+import { CONTENT_WIDTH, SCREEN_MARGIN, SPACE } from "@/theme/metrics";
 import { usePalette } from "@/theme/palette";
 
 const WASH_HEIGHT = 260;
@@ -37,17 +37,30 @@ export function useColumn(): ViewStyle {
     maxWidth: CONTENT_WIDTH + 2 * SCREEN_MARGIN,
     alignSelf: "center",
     paddingHorizontal: SCREEN_MARGIN,
-    paddingTop: 8,
+    paddingTop: SPACE.snug,
     paddingBottom: SCREEN_MARGIN + bottom,
   };
 }
 
-export function Page({ children, ref }: { children: ReactNode; ref?: Ref<ScrollView> }): ReactElement {
+export function Page({
+  children,
+  footer,
+  ref,
+}: {
+  children: ReactNode;
+  footer?: ReactNode;
+  ref?: Ref<ScrollView>;
+}): ReactElement {
   return (
     <Ground>
-      <ScrollView ref={ref} contentContainerStyle={[useColumn(), { gap: 20 }]} keyboardShouldPersistTaps="handled">
+      <ScrollView
+        ref={ref}
+        contentContainerStyle={[useColumn(), { gap: SPACE.wide }]}
+        keyboardShouldPersistTaps="handled"
+      >
         {children}
       </ScrollView>
+      {footer}
     </Ground>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
-import { CARD_PADDING, CARD_RADIUS } from "@/theme/metrics";
+import { CARD_PADDING, CARD_RADIUS, SPACE } from "@/theme/metrics";
 import { usePalette } from "@/theme/palette";
 import { Words } from "./Words";
 
@@ -37,8 +37,8 @@ const styles = StyleSheet.create({
     flexWrap: "wrap",
     alignItems: "center",
     justifyContent: "space-between",
-    paddingHorizontal: 4,
+    paddingHorizontal: SPACE.tight,
   },
-  labelAlone: { marginBottom: 8 },
-  card: { borderRadius: CARD_RADIUS, padding: CARD_PADDING, gap: 12 },
+  labelAlone: { marginBottom: SPACE.snug },
+  card: { borderRadius: CARD_RADIUS, padding: CARD_PADDING, gap: SPACE.cosy },
 });

@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
-import { FIELD_RADIUS } from "@/theme/metrics";
+import { FIELD_RADIUS, SPACE } from "@/theme/metrics";
 import { usePalette } from "@/theme/palette";
 import { LineIcon, type IconName } from "./LineIcon";
+import { useAnnouncement } from "./useAnnouncement";
 import { Words } from "./Words";
 
 /** An icon with a line or two beside it. */
@@ -26,6 +27,7 @@ export function Remark({
 /** Says what went wrong. Its children are what the rider can do about it. */
 export function Trouble({ text, children }: { text: string; children?: ReactNode }): ReactElement {
   const { alert, alertWash } = usePalette();
+  useAnnouncement(text);
   return (
     <View role="alert" style={[styles.box, { backgroundColor: alertWash }]}>
       <Remark icon="info" color={alert}>
@@ -38,6 +40,7 @@ export function Trouble({ text, children }: { text: string; children?: ReactNode
 
 export function Waiting({ text }: { text: string }): ReactElement {
   const { accent } = usePalette();
+  useAnnouncement(text);
   return (
     <View style={[styles.row, styles.waiting]} aria-live="polite">
       <ActivityIndicator color={accent} aria-label={text} />
@@ -47,8 +50,8 @@ export function Waiting({ text }: { text: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", gap: 12 },
+  row: { flexDirection: "row", gap: SPACE.cosy },
   body: { flex: 1 },
-  box: { borderRadius: FIELD_RADIUS, padding: 12 },
+  box: { borderRadius: FIELD_RADIUS, padding: SPACE.cosy },
   waiting: { alignItems: "center", minHeight: 44 },
 });

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Platform, StyleSheet, useWindowDimensions, View } from "react-native";
+import { KeyboardAvoidingView, Platform, StyleSheet, useWindowDimensions, View } from "react-native";
 import Modal from "react-native-modal";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { CARD_RADIUS, CONTENT_WIDTH, SCREEN_MARGIN } from "@/theme/metrics";
+import { CARD_RADIUS, CONTENT_WIDTH, SCREEN_MARGIN, SPACE } from "@/theme/metrics";
 import { usePalette } from "@/theme/palette";
 import { Direction } from "./Direction";
 import { IconTap } from "./Tap";
@@ -16,13 +16,14 @@ type Props = {
   title: string;
   open: boolean;
   onClose: () => void;
+  onShown?: () => void;
   /** Fills the screen, which keeps a search box above the keyboard. */
   tall?: boolean;
   children: ReactNode;
 };
 
 /** The only use of react-native-modal, which calls an API that a later React Native removes. */
-export function Sheet({ title, open, onClose, tall, children }: Props): ReactElement {
+export function Sheet({ title, open, onClose, onShown, tall, children }: Props): ReactElement {
   const { t } = useTranslation();
   const { card } = usePalette();
   const { top, bottom } = useSafeAreaInsets();
@@ -32,6 +33,7 @@ export function Sheet({ title, open, onClose, tall, children }: Props): ReactEle
       isVisible={open}
       aria-label={title}
       onBackdropPress={onClose}
+      onModalShow={onShown}
       onBackButtonPress={onClose}
       animationInTiming={SLIDE_MS}
       animationOutTiming={SLIDE_MS}
@@ -42,33 +44,37 @@ export function Sheet({ title, open, onClose, tall, children }: Props): ReactEle
       statusBarTranslucent
       style={[styles.modal, { paddingTop: top + 12 }]}
     >
-      <Direction style={[styles.sheet, tall && styles.tall, { backgroundColor: card, paddingBottom: bottom + 12 }]}>
-        <View style={styles.header}>
-          <Words look="lead" role="heading">
-            {title}
-          </Words>
-          <IconTap icon="close" label={t("app.close")} onPress={onClose} />
-        </View>
-        {children}
-      </Direction>
-      {/* The app's own toasts would be behind the modal. */}
-      <Toasts />
+      {/* A phone does not resize a modal for its keyboard, which would cover the lower rows. */}
+      <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={styles.clear}>
+        <Direction style={[styles.sheet, tall && styles.tall, { backgroundColor: card, paddingBottom: bottom + 12 }]}>
+          <View style={styles.header}>
+            <Words look="lead" role="heading">
+              {title}
+            </Words>
+            <IconTap icon="close" label={t("app.close")} onPress={onClose} />
+          </View>
+          {children}
+        </Direction>
+      </KeyboardAvoidingView>
+      {/* The app's own toasts would be behind the modal, and at the bottom these would cover its buttons. */}
+      <Toasts position="top" />
     </Modal>
   );
 }
 
 const styles = StyleSheet.create({
-  modal: { margin: 0, justifyContent: "flex-end", alignItems: "center" },
+  modal: { margin: 0 },
+  clear: { flex: 1, justifyContent: "flex-end", alignItems: "center" },
   sheet: {
     width: "100%",
     maxWidth: CONTENT_WIDTH,
     flexShrink: 1,
-    gap: 8,
-    paddingTop: 8,
+    gap: SPACE.snug,
+    paddingTop: SPACE.snug,
     paddingHorizontal: SCREEN_MARGIN,
     borderTopLeftRadius: CARD_RADIUS,
     borderTopRightRadius: CARD_RADIUS,
   },
   tall: { flex: 1 },
-  header: { flexDirection: "row", alignItems: "center", justifyContent: "space-between", marginEnd: -12 },
+  header: { flexDirection: "row", alignItems: "center", justifyContent: "space-between", marginEnd: -SPACE.cosy },
 });

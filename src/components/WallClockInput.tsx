@@ -56,7 +56,8 @@ export function WallClockInput({ label, utcMs, zone, onChange }: WallClockProps)
           {...common}
           mode="datetime"
           display="spinner"
-          locale={language}
+          // The wheel takes its 12 or 24 hours from the locale alone.
+          locale={`${language}@hours=${is24Hour ? "h23" : "h12"}`}
           themeVariant={isDark ? "dark" : "light"}
           onValueChange={(_, date) => onChange(read(date))}
           style={{ alignSelf: "center" }}

@@ -1,5 +1,6 @@
 import { useState, type CSSProperties, type ReactElement } from "react";
 import { useClock } from "@/state/wording";
+import { SPACE } from "@/theme/metrics";
 import { usePalette } from "@/theme/palette";
 import { wallClockAt } from "@/time/zones";
 import { FieldFrame } from "./FieldFrame";
@@ -29,7 +30,7 @@ export function WallClockInput({ label, utcMs, zone, onChange }: WallClockProps)
 
   return (
     <FieldFrame label={label} icon="clock" focused={typing !== null}>
-      <Words aria-hidden style={{ paddingVertical: 8 }}>
+      <Words aria-hidden style={{ paddingVertical: SPACE.snug }}>
         {clock.dateAndTime(utcMs)}
       </Words>
       <input

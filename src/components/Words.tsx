@@ -1,11 +1,13 @@
 import type { ReactElement } from "react";
 import { Platform, Text, type TextProps, type TextStyle } from "react-native";
 import { useLanguage } from "@/i18n";
-import { HEADLINE_MAX_SCALE, TEXT_STYLES } from "@/theme/metrics";
+import { MAX_SCALES, TEXT_STYLES } from "@/theme/metrics";
 import { usePalette } from "@/theme/palette";
 
 /** A phone mirrors "left" with the layout; a browser mirrors only "start". */
 const START = (Platform.OS === "web" ? "start" : "left") as TextStyle["textAlign"];
+
+const RIGHT_TO_LEFT_MARK = "\u200f";
 
 type Props = TextProps & {
   look?: keyof typeof TEXT_STYLES;
@@ -14,7 +16,7 @@ type Props = TextProps & {
 };
 
 /** All text in the app. It follows the language's direction, not that of a place name in it. */
-export function Words({ look = "body", tone = "ink", centred, style, ...rest }: Props): ReactElement {
+export function Words({ look = "body", tone = "ink", centred, style, children, ...rest }: Props): ReactElement {
   const palette = usePalette();
   const { direction, joined } = useLanguage();
   const own: TextStyle = {
@@ -26,10 +28,10 @@ export function Words({ look = "body", tone = "ink", centred, style, ...rest }: 
     maxWidth: "100%",
   };
   return (
-    <Text
-      maxFontSizeMultiplier={look === "headline" ? HEADLINE_MAX_SCALE : undefined}
-      {...rest}
-      style={[TEXT_STYLES[look], own, style]}
-    />
+    <Text maxFontSizeMultiplier={MAX_SCALES[look]} {...rest} style={[TEXT_STYLES[look], own, style]}>
+      {/* Android ignores writingDirection and goes by the first letter, which may be the A of "8:00 AM". */}
+      {Platform.OS === "android" && direction === "rtl" && RIGHT_TO_LEFT_MARK}
+      {children}
+    </Text>
   );
 }

@@ -1,18 +1,25 @@
-import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { DarkTheme, DefaultTheme, NavigationContainer, useNavigationContainerRef } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import type { ReactElement } from "react";
+import { useEffect, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useLanguage } from "@/i18n";
-import { BestTimeScreen } from "@/screens/best-time/BestTimeScreen";
-import { CompareScreen } from "@/screens/compare/CompareScreen";
 import { HomeScreen } from "@/screens/home/HomeScreen";
-import { ResultScreen } from "@/screens/result/ResultScreen";
-import { RouteMapScreen } from "@/screens/route-map/RouteMapScreen";
-import { SettingsScreen } from "@/screens/settings/SettingsScreen";
-import { TimelineScreen } from "@/screens/timeline/TimelineScreen";
 import { usePalette } from "@/theme/palette";
 import type { ScreenParams } from "@/types/screens";
+import { useBrowserHistory } from "./browserHistory";
+import {
+  BestTimeScreen,
+  CompareScreen,
+  fetchLaterScreens,
+  ResultScreen,
+  RouteMapScreen,
+  SettingsScreen,
+  TimelineScreen,
+} from "./laterScreens";
 import { TitleBar } from "./TitleBar";
+
+/** Time for Home to be painted before anything else takes the network or the thread. */
+const SETTLE_MS = 300;
 
 const Stack = createNativeStackNavigator<ScreenParams>();
 
@@ -21,8 +28,20 @@ export function ScreenStack(): ReactElement {
   const { direction } = useLanguage();
   const { isDark, ground } = usePalette();
   const base = isDark ? DarkTheme : DefaultTheme;
+  const navigation = useNavigationContainerRef<ScreenParams>();
+  const history = useBrowserHistory(navigation);
+  useEffect(() => {
+    const timer = setTimeout(fetchLaterScreens, SETTLE_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   return (
-    <NavigationContainer direction={direction} theme={{ ...base, colors: { ...base.colors, background: ground } }}>
+    <NavigationContainer
+      ref={navigation}
+      {...history}
+      direction={direction}
+      theme={{ ...base, colors: { ...base.colors, background: ground } }}
+    >
       <Stack.Navigator screenOptions={{ header: (props) => <TitleBar {...props} /> }}>
         <Stack.Screen name="Home" component={HomeScreen} options={{ title: t("app.name") }} />
         <Stack.Screen name="Result" component={ResultScreen} options={{ title: t("result.title") }} />

@@ -7,7 +7,7 @@ import { Direction } from "@/components/Direction";
 import { IconTap } from "@/components/Tap";
 import { Words } from "@/components/Words";
 import { useLanguage } from "@/i18n";
-import { CONTENT_WIDTH, SCREEN_MARGIN } from "@/theme/metrics";
+import { CONTENT_WIDTH, SCREEN_MARGIN, SPACE } from "@/theme/metrics";
 import { usePalette } from "@/theme/palette";
 
 /** Our own, because it must grow with large text and follow a change of language without a restart. */
@@ -51,8 +51,8 @@ const styles = StyleSheet.create({
     width: "100%",
     maxWidth: CONTENT_WIDTH + 2 * SCREEN_MARGIN,
     minHeight: 48,
-    paddingHorizontal: 8,
+    paddingHorizontal: SPACE.snug,
   },
   titles: { flex: 1 },
-  homeTitles: { paddingStart: 16, paddingVertical: 12 },
+  homeTitles: { paddingStart: SPACE.roomy, paddingVertical: SPACE.cosy },
 });

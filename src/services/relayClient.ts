@@ -3,10 +3,11 @@ import * as v from "valibot";
 import { isKnownZone } from "@/time/zones";
 import { failureSchema, reverseReplySchema, routePathSchema, suggestReplySchema, type Schema } from "@/types/messages";
 import type { Place, Position } from "@/types/trip";
-import type { PlaceRouteService, Problem, Reply } from "./placeRouteService";
+import type { Failure, PlaceRouteService, Reply } from "./placeRouteService";
 
 const CALL_TIMEOUT_MS = 10_000;
-/** Short, because a cached answer is waiting behind it. */
+/** A timer may fire a little early. */
+const TIMED_OUT_SHARE = 0.95;
 const HEALTH_TIMEOUT_MS = 3000;
 
 export type RelayClient = PlaceRouteService & { isUp(): Promise<boolean> };
@@ -18,19 +19,21 @@ const positionOf = ({ lat, lng }: Position): Position => ({ lat, lng });
 const isUsable = ({ timeZone }: Place): boolean => isKnownZone(timeZone);
 
 export function relayClientAt(address: string, timeout: number = CALL_TIMEOUT_MS): RelayClient {
-  const http = create({ baseURL: `${address}/api`, timeout, transitional: { clarifyTimeoutError: true } });
+  const http = create({ baseURL: `${address}/api`, timeout });
 
   async function call<T>(path: string, body: object, schema: Schema<T>, signal?: AbortSignal): Promise<Reply<T>> {
+    const startMs = Date.now();
     try {
       return { data: v.parse(schema, (await http.post(path, body, { signal })).data) };
     } catch (error) {
-      return { problem: problemOf(error) };
+      // By the clock, because on Android a timeout reaches axios as a network error.
+      return failureOf(error, Date.now() - startMs > timeout * TIMED_OUT_SHARE);
     }
   }
 
   return {
-    async suggest(text, { language, signal } = {}) {
-      const reply = await call("/suggest", { text, language }, suggestReplySchema, signal);
+    async suggest(text, { language, near, signal } = {}) {
+      const reply = await call("/suggest", { text, language, near }, suggestReplySchema, signal);
       return reply.data ? { data: reply.data.places.filter(isUsable) } : reply;
     },
     async reverse(lat, lng, { language, signal } = {}) {
@@ -57,9 +60,9 @@ export function relayClientAt(address: string, timeout: number = CALL_TIMEOUT_MS
   };
 }
 
-function problemOf(error: unknown): Problem {
-  if (!isAxiosError(error)) return "unavailable";
-  if (!error.response) return error.code === "ETIMEDOUT" ? "timeout" : "offline";
-  const failure = v.safeParse(failureSchema, error.response.data);
-  return failure.success ? (failure.output.reason ?? failure.output.error) : "unavailable";
+function failureOf(error: unknown, isOutOfTime: boolean): Failure {
+  if (!isAxiosError(error)) return { problem: "unavailable" };
+  if (!error.response) return { problem: isOutOfTime ? "timeout" : "offline" };
+  const { success, output } = v.safeParse(failureSchema, error.response.data);
+  return success ? { problem: output.reason ?? output.error, place: output.place } : { problem: "unavailable" };
 }

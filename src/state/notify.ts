@@ -1,5 +1,7 @@
 import Toast from "react-native-toast-message";
 
-export function notify(text: string): void {
-  Toast.show({ type: "notice", text1: text, position: "bottom", visibilityTime: 5000 });
+export type NoticeAction = { label: string; onPress: () => void };
+
+export function notify(text: string, action?: NoticeAction): void {
+  Toast.show({ type: "notice", text1: text, props: { action }, visibilityTime: action ? 8000 : 5000 });
 }

@@ -39,5 +39,5 @@ export async function choose(change: Partial<Settings>): Promise<void> {
   const { language } = useChoices.getState();
   useChoices.setState(change);
   if (change.language && !(await trySpeaking(change.language))) useChoices.setState({ language });
-  await persist(() => saveChoices(useChoices.getState()));
+  else await persist(() => saveChoices(change));
 }

@@ -1,9 +1,13 @@
 import { create } from "zustand";
+import { i18n } from "@/i18n";
 import { isSameItinerary, isSamePlace, placesInOrder } from "@/lib";
 import { forgetSharedImage } from "@/services/sharing";
-import { loadPath, loadRecents, removeAllTrips, removeRecents, savePath, saveRecent } from "@/storage/trips";
+import { copyRecords, removeRecords, type RecordKey } from "@/storage/records";
+import { forgetTab } from "@/storage/tab";
+import { keysOfAllTrips, keysOfRecents, loadPath, loadRecents, savePath, saveRecent } from "@/storage/trips";
 import type { Itinerary, Place, RecentSearch, RoutePath, TripRequest } from "@/types/trip";
 import { forgetDaylight } from "./daylight";
+import { notify } from "./notify";
 import { queryClient } from "./queryClient";
 import { persist, writesSettled } from "./writes";
 
@@ -16,7 +20,7 @@ export async function restoreRecents(): Promise<void> {
   useRecents.setState({ recents: await loadRecents() });
 }
 
-function recentFor(itinerary: Itinerary): RecentSearch | undefined {
+export function recentFor(itinerary: Itinerary): RecentSearch | undefined {
   return useRecents.getState().recents.find(({ request }) => isSameItinerary(request, itinerary));
 }
 
@@ -27,16 +31,32 @@ export function rememberTrip(request: TripRequest, path?: RoutePath): void {
     id: repeated?.id ?? request.id,
     request,
     usedAt: new Date().toISOString(),
-    useCount: (repeated?.useCount ?? 0) + 1,
+    // A reload asks again for the same request, and is no new use.
+    useCount: (repeated?.useCount ?? 0) + Number(repeated?.request.id !== request.id),
   };
   const all = [recent, ...useRecents.getState().recents.filter((other) => other !== repeated)];
   const recents = all.slice(0, MAX_RECENTS);
   useRecents.setState({ recents });
   void persist(async () => {
     await saveRecent(recent);
-    await removeRecents(all.slice(MAX_RECENTS).map(({ id }) => id));
+    await removeRecords(keysOfRecents(all.slice(MAX_RECENTS).map(({ id }) => id)));
     if (path) await savePath(recents, path);
   });
+}
+
+/** Gives a recent new times, without counting a use. */
+export function reviseRecent(request: TripRequest): void {
+  const old = recentFor(request);
+  if (!old) return;
+  const revised = { ...old, request };
+  useRecents.setState(({ recents }) => ({ recents: recents.map((recent) => (recent === old ? revised : recent)) }));
+  void persist(() => saveRecent(revised));
+}
+
+export function replacePath(itinerary: Itinerary, path: RoutePath): void {
+  const recent = recentFor(itinerary);
+  const others = useRecents.getState().recents.filter((other) => other !== recent);
+  if (recent) void persist(() => savePath([recent, ...others], path));
 }
 
 export async function cachedPathFor(itinerary: Itinerary): Promise<RoutePath | null> {
@@ -45,25 +65,32 @@ export async function cachedPathFor(itinerary: Itinerary): Promise<RoutePath | n
   return recent ? loadPath(recent) : null;
 }
 
-/** After a failure the list is read again, so that nothing looks gone while the device still holds it. */
-async function persistRemoval(remove: () => Promise<void>): Promise<boolean> {
-  const removed = await persist(remove);
+/** Removes records at once, and holds a copy in memory for as long as its notice offers to undo that. */
+async function removeWithUndo(notice: string, keysOf: () => Promise<RecordKey[]>): Promise<boolean> {
+  const removed = await persist(async () => {
+    const keys = await keysOf();
+    const putBack = await copyRecords(keys);
+    await removeRecords(keys);
+    notify(notice, { label: i18n.t("app.undo"), onPress: () => void persist(putBack).then(restoreRecents) });
+  });
+  // The list is read again, so that nothing looks gone while the device still holds it.
   if (!removed) await writesSettled().then(restoreRecents);
   return removed;
 }
 
 export function forgetTrip(id: string): void {
   useRecents.setState(({ recents }) => ({ recents: recents.filter((recent) => recent.id !== id) }));
-  void persistRemoval(() => removeRecents([id]));
+  void removeWithUndo(i18n.t("recents.deleted"), async () => keysOfRecents([id]));
 }
 
 export function forgetAllTrips(): Promise<boolean> {
   useRecents.setState({ recents: [] });
   forgetDaylight();
+  forgetTab();
   queryClient.clear();
-  return persistRemoval(async () => {
-    await removeAllTrips();
+  return removeWithUndo(i18n.t("settings.cleared"), () => {
     forgetSharedImage();
+    return keysOfAllTrips();
   });
 }
 

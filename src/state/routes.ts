@@ -1,20 +1,48 @@
 import { useQuery } from "@tanstack/react-query";
 import { backwardsPath } from "@/lib";
-import type { Reply } from "@/services/placeRouteService";
+import type { Problem, Reply } from "@/services/placeRouteService";
 import { relay } from "@/services/relay";
 import type { RoutePath, TripRequest } from "@/types/trip";
 import { queryClient } from "./queryClient";
-import { cachedPathFor, rememberTrip } from "./recents";
+import { cachedPathFor, recentFor, rememberTrip, replacePath } from "./recents";
 
-/** `cached` means that a stored path stood in for the network. */
+/** With the time to draw it, a cached answer then shows within a second. */
+const PATIENCE_MS = 700;
+
+/** The network's failures, as against the relay's refusals. */
+export const MAY_PASS: Problem[] = ["offline", "timeout", "unavailable"];
+
+/** `cached` means that a stored path stands in for the network. */
 export type FoundRoute = { path: RoutePath; cached: boolean };
 
 const keyOf = (requestId: string): string[] => ["route", requestId];
 
-async function cachedRoute(request: TripRequest): Promise<Reply<FoundRoute> | null> {
+/** What a call gives, or `undefined` if the network keeps the rider waiting. */
+export function unlessSlow<T>(call: Promise<T>): Promise<T | undefined> {
+  return Promise.race([call, new Promise<undefined>((resolve) => setTimeout(resolve, PATIENCE_MS, undefined))]);
+}
+
+function askRelay(
+  { origin, stops, destination, vehicle }: TripRequest,
+  signal?: AbortSignal,
+): Promise<Reply<RoutePath>> {
+  return relay.route(origin, stops, destination, vehicle, { signal });
+}
+
+/** The stored path, if there is one. A fresh one takes its place when it comes. */
+async function cachedRoute(
+  request: TripRequest,
+  fresh: () => Promise<Reply<RoutePath>>,
+): Promise<Reply<FoundRoute> | null> {
   const path = await cachedPathFor(request);
   if (!path) return null;
   rememberTrip(request);
+  void fresh().then(({ data }) => {
+    if (!data) return;
+    replacePath(request, data);
+    // In a later turn, or it could come before the stored path that it is to replace.
+    setTimeout(() => queryClient.setQueryData(keyOf(request.id), { data: { path: data, cached: false } }));
+  });
   return { data: { path, cached: true } };
 }
 
@@ -28,13 +56,17 @@ async function fetchRoute(
   outwardId: string | undefined,
   signal: AbortSignal,
 ): Promise<Reply<FoundRoute>> {
-  const reply = await relay.route(request.origin, request.stops, request.destination, request.vehicle, { signal });
-  if (reply.data) {
-    rememberTrip(request, reply.data);
-    return { data: { path: reply.data, cached: false } };
-  }
-  if (signal.aborted || (reply.problem !== "offline" && reply.problem !== "unavailable")) return reply;
-  return (await cachedRoute(request)) ?? outwardRouteBackwards(outwardId) ?? reply;
+  const fresh = askRelay(request, signal);
+  const early = await (recentFor(request) ? unlessSlow(fresh) : fresh);
+  const needsStandIn = (reply?: Reply<RoutePath>): boolean =>
+    !signal.aborted && (!reply || MAY_PASS.includes(reply.problem!));
+  const cached = needsStandIn(early) && (await cachedRoute(request, () => fresh));
+  if (cached) return cached;
+
+  const reply = await fresh;
+  if (!reply.data) return (needsStandIn(reply) && outwardRouteBackwards(outwardId)) || reply;
+  rememberTrip(request, reply.data);
+  return { data: { path: reply.data, cached: false } };
 }
 
 /** The route is fetched once for a request's id, whatever its time and however many screens ask. */
@@ -45,15 +77,13 @@ export function useFoundRoute(
   const { data, isFetching, refetch } = useQuery({
     queryKey: keyOf(request.id),
     queryFn: ({ signal }) => fetchRoute(request, outwardId, signal),
-    // Comparing a long path with its predecessor would cost more than it saves.
-    structuralSharing: false,
   });
   return { reply: isFetching ? undefined : data, retry: () => void refetch() };
 }
 
-/** Gives the request its cached route, if it has one, so that Result opens without the relay. */
+/** Gives the request its cached route, if it has one, so that Result opens without waiting for the relay. */
 export async function prepareFromCache(request: TripRequest): Promise<boolean> {
-  const reply = await cachedRoute(request);
+  const reply = await cachedRoute(request, () => askRelay(request));
   if (reply) queryClient.setQueryData(keyOf(request.id), reply);
   return reply !== null;
 }

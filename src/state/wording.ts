@@ -1,9 +1,12 @@
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { dateLocaleOf, useLanguage } from "@/i18n";
+import { wordAdvice, type AdviceWords } from "@/i18n/adviceWords";
 import { phrasesFor, type Phrases } from "@/i18n/phrases";
+import type { Advice } from "@/lib";
 import { clockFor, type Clock } from "@/time/clock";
 import type { TripRequest } from "@/types/trip";
+import type { Trip } from "./answer";
 import { usePreference } from "./preferences";
 
 export function usePhrases(): Phrases {
@@ -24,4 +27,11 @@ export function useClock(zone: string, departureMs: number): Clock {
 /** A trip's times are all on its origin's clock. */
 export function useTripClock({ origin, departureAt }: TripRequest): Clock {
   return useClock(origin.timeZone, Date.parse(departureAt));
+}
+
+export function useAdviceWords(trip: Trip, advice: Advice): AdviceWords {
+  const { t } = useTranslation();
+  const say = usePhrases();
+  const clock = useTripClock(trip.request);
+  return useMemo(() => wordAdvice(advice, trip, { t, say, clock }), [advice, trip, t, say, clock]);
 }

@@ -19,6 +19,8 @@ export async function loadChoices(): Promise<Partial<Settings>> {
   return reading.status === "ok" ? reading.data : {};
 }
 
-export async function saveChoices(choices: Partial<Settings>): Promise<void> {
+/** Changes only what is given, as another tab may have chosen the rest. */
+export async function saveChoices(change: Partial<Settings>): Promise<void> {
+  const choices = { ...(await loadChoices()), ...change };
   if (!(await writeRecord("settings", encodeRecord(choices)))) throw new Error("A newer version owns the settings.");
 }

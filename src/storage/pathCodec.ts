@@ -1,22 +1,20 @@
 import { decode, encode } from "@googlemaps/polyline-codec";
 import * as v from "valibot";
 import { routePathSchema, type Schema } from "@/types/messages";
+import { fromPolyline, toPolyline } from "@/types/polyline";
 import type { RoutePath } from "@/types/trip";
 
 // The relay's own precision, so that a cached path gives exactly the answer that it first gave.
-const POSITION_DECIMALS = 6;
 const TIME_DECIMALS = 3;
 
 const packedPathSchema = v.object({
   approximate: v.boolean(),
   legs: v.array(
-    v.object({
+    // The rest of a leg is stored as it is, and checked once the leg is whole again.
+    v.looseObject({
       shape: v.string(),
       /** The piece times, two to a point of a polyline. */
       times: v.optional(v.string()),
-      durationSec: v.number(),
-      distanceM: v.number(),
-      tunnels: v.optional(v.array(v.tuple([v.number(), v.number()]))),
     }),
   ),
 });
@@ -30,7 +28,7 @@ export function packPath({ approximate, legs }: RoutePath): PackedPath {
     approximate,
     legs: legs.map(({ points, pieceDurationsSec, ...rest }) => ({
       ...rest,
-      shape: encode(points, POSITION_DECIMALS),
+      shape: toPolyline(points),
       times: pieceDurationsSec && encode(inPairs(pieceDurationsSec), TIME_DECIMALS),
     })),
   };
@@ -40,7 +38,7 @@ function unpackPath({ approximate, legs }: PackedPath): RoutePath {
   return v.parse(routePathSchema, {
     approximate,
     legs: legs.map(({ shape, times, ...rest }) => {
-      const points = decode(shape, POSITION_DECIMALS).map(([lat, lng]) => ({ lat, lng }));
+      const points = fromPolyline(shape);
       const pieceDurationsSec = times
         ? decode(times, TIME_DECIMALS)
             .flat()

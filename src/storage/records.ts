@@ -55,6 +55,14 @@ export async function removeRecords(keys: RecordKey[]): Promise<void> {
   if (keys.length > 0) await AsyncStorage.multiRemove(keys.map((key) => PREFIX + key));
 }
 
+/** Resolves to a function that puts the records back as they are now. One that cannot be read is not put back. */
+export async function copyRecords(keys: RecordKey[]): Promise<() => Promise<void>> {
+  const texts = await Promise.all(keys.map((key) => AsyncStorage.getItem(PREFIX + key).catch(() => null)));
+  return async () => {
+    for (const [i, text] of texts.entries()) if (text !== null) await AsyncStorage.setItem(PREFIX + keys[i], text);
+  };
+}
+
 export async function listRecords(kind: "recent" | "path"): Promise<RecordKey[]> {
   const keys = await AsyncStorage.getAllKeys();
   return keys.filter((key) => key.startsWith(`${PREFIX}${kind}/`)).map((key) => key.slice(PREFIX.length) as RecordKey);

@@ -1,34 +1,18 @@
 import * as v from "valibot";
-import { isKnownZone } from "@/time/zones";
-import { MAX_STOPS } from "@/types/limits";
-import { placeSchema, type Schema } from "@/types/messages";
-import { VEHICLES, type RecentSearch, type RoutePath } from "@/types/trip";
+import type { Schema } from "@/types/messages";
+import type { RecentSearch, RoutePath } from "@/types/trip";
 import { packPath, storedPathSchema } from "./pathCodec";
 import { encodeRecord, listRecords, readRecord, removeRecords, writeRecord, type RecordKey } from "./records";
+import { instantSchema, requestSchema } from "./schemas";
 
 /** Leaves room under 4 MB for the other records. Android allows 6 MB in all, and about 2 MB a row. */
 const PATHS_BUDGET_BYTES = 3_800_000;
 const MAX_PATH_BYTES = 1_800_000;
 
-const instant = v.pipe(
-  v.string(),
-  v.check((text) => !Number.isNaN(Date.parse(text))),
-);
-const place = v.pipe(
-  placeSchema,
-  v.check(({ timeZone }) => isKnownZone(timeZone)),
-);
 const recentSchema: Schema<RecentSearch> = v.object({
   id: v.string(),
-  request: v.object({
-    id: v.string(),
-    origin: place,
-    stops: v.pipe(v.array(place), v.maxLength(MAX_STOPS)),
-    destination: place,
-    departureAt: instant,
-    vehicle: v.picklist(VEHICLES),
-  }),
-  usedAt: instant,
+  request: requestSchema,
+  usedAt: instantSchema,
   useCount: v.pipe(v.number(), v.integer(), v.minValue(1)),
 });
 
@@ -75,11 +59,11 @@ export async function savePath(newestFirst: RecentSearch[], path: RoutePath): Pr
   await writeRecord(key, text);
 }
 
-export async function removeRecents(ids: string[]): Promise<void> {
-  await removeRecords(ids.flatMap((id): RecordKey[] => [`recent/${id}`, `path/${id}`]));
+export function keysOfRecents(ids: string[]): RecordKey[] {
+  return ids.flatMap((id): RecordKey[] => [`recent/${id}`, `path/${id}`]);
 }
 
-/** Every record that holds a place, whichever version wrote it: the rider asked for them all to go. */
-export async function removeAllTrips(): Promise<void> {
-  await removeRecords([...(await listRecords("recent")), ...(await listRecords("path")), "daylight"]);
+/** Every record that holds a place, whichever version wrote it. */
+export async function keysOfAllTrips(): Promise<RecordKey[]> {
+  return [...(await listRecords("recent")), ...(await listRecords("path")), "daylight"];
 }

@@ -1,7 +1,10 @@
 import { Platform, type TextStyle } from "react-native";
 
-export const SCREEN_MARGIN = 20;
-export const CARD_PADDING = 16;
+/** Every gap, padding and margin. */
+export const SPACE = { hair: 2, tight: 4, snug: 8, cosy: 12, roomy: 16, wide: 20 };
+
+export const SCREEN_MARGIN = SPACE.wide;
+export const CARD_PADDING = SPACE.roomy;
 export const CARD_RADIUS = 16;
 export const FIELD_RADIUS = 12;
 export const CONTENT_WIDTH = 600;
@@ -13,8 +16,8 @@ function scalable(points: number, maxScale: number): number {
   return Platform.OS === "web" ? (`min(${points / 16}rem, ${points * maxScale}px)` as never) : points;
 }
 
-/** Any larger, and one word of a headline is wider than a phone. */
-export const HEADLINE_MAX_SCALE = 1.4;
+/** Any larger, and one word of a headline is wider than a phone, and the bar of actions fills its screen. */
+export const MAX_SCALES: Record<string, number | undefined> = { headline: 1.4, tab: 1.4 };
 
 function face(size: number, lineHeight: number, fontWeight: TextStyle["fontWeight"], maxScale = 5): TextStyle {
   return {
@@ -26,11 +29,12 @@ function face(size: number, lineHeight: number, fontWeight: TextStyle["fontWeigh
 }
 
 export const TEXT_STYLES = {
-  headline: face(34, 44, "700", HEADLINE_MAX_SCALE),
+  headline: face(34, 44, "700", MAX_SCALES.headline),
   title: face(22, 30, "700"),
   lead: face(17, 24, "600"),
   body: face(15, 22, "400"),
   strong: face(15, 22, "600"),
   small: face(13, 19, "400"),
+  tab: face(11, 16, "600", MAX_SCALES.tab),
   signpost: { ...face(11, 16, "700"), textTransform: "uppercase" },
 } satisfies Record<string, TextStyle>;

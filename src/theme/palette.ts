@@ -1,5 +1,5 @@
 import { useColorScheme } from "react-native";
-import type { Light } from "@/lib";
+import type { Light, SunBand } from "@/lib";
 
 export type Palette = {
   isDark: boolean;
@@ -20,8 +20,8 @@ export type Palette = {
   shadow: string;
   /** Yellow, orange, blue and grey mean exposure and nothing else. */
   light: Record<Light, string>;
-  /** Drawn on a full exposure colour. */
-  onLight: string;
+  /** A seat's sun, the same from either side, and what is written on it. */
+  band: Record<SunBand, { fill: string; ink: string }>;
 };
 
 export const DAY: Palette = {
@@ -39,8 +39,19 @@ export const DAY: Palette = {
   alert: "#A32149",
   alertWash: "#FBE9EE",
   shadow: "0 6px 16px rgba(18, 56, 38, 0.09)",
-  light: { left: "#F7CB15", right: "#F4802B", ahead_behind: "#3D8BE0", tunnel: "#3D8BE0", none_night: "#8B9099" },
-  onLight: "#241A05",
+  light: {
+    left: "#F7CB15",
+    right: "#F4802B",
+    ahead_behind: "#3D8BE0",
+    tunnel: "#3D8BE0",
+    ferry: "#1F5FA8",
+    none_night: "#8B9099",
+  },
+  band: {
+    little: { fill: "#CFE2F7", ink: "#12261D" },
+    some: { fill: "#FCEBA4", ink: "#241A05" },
+    most: { fill: "#F7C300", ink: "#241A05" },
+  },
 };
 
 export const NIGHT: Palette = {
@@ -58,8 +69,19 @@ export const NIGHT: Palette = {
   alert: "#FF9DB6",
   alertWash: "#3D1F2A",
   shadow: "0 6px 16px rgba(0, 0, 0, 0.35)",
-  light: { left: "#FAD53C", right: "#F78F42", ahead_behind: "#5AA2EE", tunnel: "#5AA2EE", none_night: "#868C96" },
-  onLight: "#241A05",
+  light: {
+    left: "#FAD53C",
+    right: "#F78F42",
+    ahead_behind: "#5AA2EE",
+    tunnel: "#5AA2EE",
+    ferry: "#A9CFF8",
+    none_night: "#868C96",
+  },
+  band: {
+    little: { fill: "#27476B", ink: "#EEF7F1" },
+    some: { fill: "#7A6A25", ink: "#FFFFFF" },
+    most: { fill: "#FAD53C", ink: "#241A05" },
+  },
 };
 
 export function usePalette(): Palette {

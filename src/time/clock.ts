@@ -12,6 +12,7 @@ export type Clock = {
   exact(utcMs: number): string;
   date(utcMs: number): string;
   dateAndTime(utcMs: number): string;
+  isOtherDay(utcMs: number): boolean;
 };
 
 /** Writes a trip's times, all in one zone, to the nearest minute unless seconds show. */
@@ -37,5 +38,6 @@ export function clockFor(locale: string, timeFormat: Settings["timeFormat"], zon
     exact: (utcMs) => (isOtherDay(utcMs) ? writer({ ...DATE, ...time, second: "2-digit" }) : withSeconds)(utcMs),
     date: writer(DATE),
     dateAndTime,
+    isOtherDay,
   };
 }

@@ -1,9 +1,9 @@
 import { addMinutes } from "date-fns/addMinutes";
 import { getTimezoneOffset } from "date-fns-tz/getTimezoneOffset";
+import { PAST_AFTER_MS } from "@/lib";
 
 const DAY_MS = 86_400_000;
 const DEFAULT_STEP_MS = 5 * 60_000;
-const PAST_AFTER_MIN = 5;
 
 /** A date and time as a clock on the wall shows it, in no zone: "2027-03-20T08:00". */
 export type WallClock = string;
@@ -104,7 +104,7 @@ export function defaultDepartureMs(nowMs: number): number {
 }
 
 export function hasPassed(utcMs: number, nowMs: number): boolean {
-  return addMinutes(utcMs, PAST_AFTER_MIN).getTime() <= nowMs;
+  return utcMs + PAST_AFTER_MS <= nowMs;
 }
 
 export function anHourAfter(utcMs: number): number {

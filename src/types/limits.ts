@@ -6,6 +6,9 @@ export const MAX_TRIP_METRES = 5_000_000;
 export const MAX_ROUTE_POINTS = 100_000;
 /** A route that starts or ends farther than this from its place says so. */
 export const NEGLIGIBLE_GAP_METRES = 500;
+export const MAX_WAIT_SECONDS = 86_400;
+/** An arrival that would need a speed outside these is a slip of the finger. */
+export const TRIP_KMH = { least: 1, most: 600 };
 /** Well past the longest trip at the slowest speed. It bounds the work that a bad reply can cause. */
 export const MAX_LEG_SECONDS = 30 * 86_400;
 

@@ -7,7 +7,7 @@ type OfTrip = { request: TripRequest };
 export type ScreenParams = {
   Home: undefined;
   /** A return trip names the outward one, whose path stands in when there is no connection. */
-  Result: OfTrip & { outwardId?: string };
+  Result: OfTrip & { outward?: { id: string; arrivalMs: number } };
   RouteMap: OfTrip;
   Timeline: OfTrip;
   BestTime: OfTrip;

@@ -42,6 +42,10 @@ export type TripRequest = Itinerary & {
   id: string;
   /** ISO 8601 with a zone offset. */
   departureAt: string;
+  /** From departure to arrival, waits included. Absent means the path's own times. */
+  tripSec?: number;
+  /** One for each stop. */
+  waitsSec?: number[];
 };
 
 export type PathLeg = {
@@ -78,6 +82,11 @@ export type Segment = {
   weight: number;
   /** In a tunnel. */
   covered: boolean;
+  onFerry: boolean;
+  /** The duration, or 0 at night, in a tunnel and on a ferry. */
+  sunlitSec: number;
+  /** The train runs backwards. */
+  reversed: boolean;
   start: Position;
   end: Position;
   /** The leg's points that lie between `start` and `end`, as arguments for `slice`. */
@@ -92,7 +101,7 @@ export type TimedLeg = {
   startAt: string;
   endAt: string;
   segments: Segment[];
-};
+} & Pick<PathLeg, "fromStation" | "toStation">;
 
 export type Leg = TimedLeg & { from: Place; to: Place };
 
@@ -106,6 +115,7 @@ export type LegVerdict = {
   sunLeftMin: number;
   sunRightMin: number;
   nightOnly: boolean;
+  sunless: boolean;
   /** The train leaves facing the other way, so this leg's left is the origin's right. */
   reversed: boolean;
 };
@@ -116,10 +126,13 @@ export type Analysis = {
   overallSide: SideChoice;
   overallScore: number;
   nightOnly: boolean;
+  /** No daylight but in tunnels or on ferries. */
+  sunless: boolean;
   /** The summed weights that decide side and score. */
   weightedSec: BySide;
   /** Plain time with the sun on each side. */
   clockSec: BySide;
+  /** Waits included. */
   durationSec: number;
 };
 
@@ -129,9 +142,8 @@ export type ScanPoint = {
   departureAt: string;
   score: number;
   side: SideChoice;
-  /** Weighted, both sides together. */
-  sideSunSec: number;
   nightOnly: boolean;
+  sunless: boolean;
 };
 
 export type DepartureScan = {

@@ -1,5 +1,5 @@
 import { RAD, signedDeg } from "../angles";
-import type { Pieces } from "./pieces";
+import { IN_TUNNEL, ON_FERRY, type Pieces } from "./pieces";
 
 const MAX_SECONDS = 60;
 /** Time over the limit by less than this is rounding, and cutting it off would leave an empty stretch. */
@@ -18,6 +18,8 @@ export type Stretch = {
   east: number;
   north: number;
   covered: boolean;
+  onFerry: boolean;
+  reversed: boolean;
   /** The end lies on this piece, at this position. The start is the end of the stretch before. */
   endPiece: number;
   endLat: number;
@@ -26,9 +28,9 @@ export type Stretch = {
   midLng: number;
 };
 
-/** Cuts at the time and length limits, where the heading has swung, and at tunnel mouths. */
+/** Cuts at the time and length limits, where the heading has swung, at tunnel mouths and at quays. */
 export function cutIntoStretches(pieces: Pieces, legStartSec: number, before?: Stretch): Stretch[] {
-  const { leg, eastM, northM, lengthM, pace, secondsPerPace, covered } = pieces;
+  const { leg, eastM, northM, lengthM, pace, secondsPerPace, shelter } = pieces;
   const { points } = leg;
   const count = lengthM.length;
   const stretches: Stretch[] = [];
@@ -43,7 +45,7 @@ export function cutIntoStretches(pieces: Pieces, legStartSec: number, before?: S
   let north = before?.north ?? 1;
 
   while (piece < count) {
-    const inTunnel = covered[piece];
+    const under = shelter[piece];
     let seconds = 0;
     let metres = 0;
     let sumEast = 0;
@@ -51,7 +53,7 @@ export function cutIntoStretches(pieces: Pieces, legStartSec: number, before?: S
     let firstEast = 0;
     let firstNorth = 0;
 
-    for (; piece < count && covered[piece] === inTunnel; piece++, pieceLeft = 1) {
+    for (; piece < count && shelter[piece] === under; piece++, pieceLeft = 1) {
       const length = lengthM[piece];
       const pieceEast = eastM[piece];
       const pieceNorth = northM[piece];
@@ -92,7 +94,9 @@ export function cutIntoStretches(pieces: Pieces, legStartSec: number, before?: S
       distanceM: metres,
       east,
       north,
-      covered: inTunnel === 1,
+      covered: under === IN_TUNNEL,
+      onFerry: under === ON_FERRY,
+      reversed: false,
       endPiece: onPoint ? piece - 1 : piece,
       endLat,
       endLng,

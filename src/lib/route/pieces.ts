@@ -10,6 +10,9 @@ const COSINE_REACH_RAD = 0.001;
 /** Dividing by less could give Infinity, and a leg that is never cut to its end. */
 const LEAST_TOTAL = 1e-9;
 
+export const IN_TUNNEL = 1;
+export const ON_FERRY = 2;
+
 /** A leg measured piece by piece, where piece `i` runs from point `i` to point `i + 1`. */
 export type Pieces = {
   leg: PathLeg;
@@ -19,7 +22,8 @@ export type Pieces = {
   /** Each piece's share of the leg's duration is `pace[i] * secondsPerPace`. */
   pace: ArrayLike<number>;
   secondsPerPace: number;
-  covered: Uint8Array;
+  /** 0 in the open. */
+  shelter: Uint8Array;
 };
 
 export function measurePieces(pathLeg: PathLeg): Pieces {
@@ -49,10 +53,11 @@ export function measurePieces(pathLeg: PathLeg): Pieces {
     lengthM[i] = Math.sqrt(east * east + north * north);
   }
 
-  const covered = new Uint8Array(count);
-  for (const [from, to] of leg.tunnels ?? []) covered.fill(1, from, to);
+  const shelter = new Uint8Array(count);
+  for (const [from, to] of leg.tunnels ?? []) shelter.fill(IN_TUNNEL, from, to);
+  for (const [from, to] of leg.ferries ?? []) shelter.fill(ON_FERRY, from, to);
 
-  return { leg, eastM, northM, lengthM, covered, ...shareDuration(leg, lengthM) };
+  return { leg, eastM, northM, lengthM, shelter, ...shareDuration(leg, lengthM) };
 }
 
 /** By the router's piece times where it gave them, else by length, else evenly. */
@@ -92,6 +97,8 @@ function withShortPieces(leg: PathLeg): PathLeg {
     if (times) for (let part = 0; part < parts; part++) pieceDurationsSec.push(times[i - 1] / parts);
   }
   const moved = (index: number): number => newIndex[Math.floor(index)] ?? points.length - 1;
-  const tunnels = leg.tunnels?.map(([from, to]): [number, number] => [moved(from), moved(to)]);
-  return { ...leg, points, pieceDurationsSec, tunnels };
+  const [tunnels, ferries] = [leg.tunnels, leg.ferries].map((ranges) =>
+    ranges?.map(([from, to]): [number, number] => [moved(from), moved(to)]),
+  );
+  return { ...leg, points, pieceDurationsSec, tunnels, ferries };
 }

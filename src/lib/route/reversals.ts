@@ -44,13 +44,13 @@ function doublesBack(stretches: Stretch[], index: number, earliest: number): boo
 }
 
 /** Whether the train runs backwards as it sets off on a stretch, or does once it has hopped tracks. */
-export function leavesReversed(stretches: Stretch[], reversals: number[], first: number): boolean {
+export function leavesReversed(stretches: Stretch[], first: number): boolean {
   let underWay = first;
   for (let gap = 0; underWay < stretches.length - 1; underWay++) {
     gap += stretches[underWay].distanceM;
     if (gap > HOP_METRES) break;
   }
-  return reversals.filter((index) => index <= underWay).length % 2 === 1;
+  return stretches[underWay]?.reversed ?? false;
 }
 
 /** The carriage does not turn round, so from each reversal on its front points against the travel. */
@@ -60,6 +60,7 @@ export function keepCarriageFacing(stretches: Stretch[], reversals: number[]): v
     for (let i = reversals[pair]; i < end; i++) {
       stretches[i].east *= -1;
       stretches[i].north *= -1;
+      stretches[i].reversed = true;
     }
   }
 }

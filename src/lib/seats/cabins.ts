@@ -21,7 +21,7 @@ export type Seat = {
   row: BusRow;
 };
 
-/** A box with openings. Left and right are mirror images, which the ray test relies on. */
+/** A box with openings. The side ones are in both walls. */
 export type Cabin = {
   halfWidth: number;
   front: number;

@@ -60,6 +60,7 @@ export function fixedSun(relAngleDeg: number, sunElevationDeg: number, extra: Pa
     exposure,
     weight,
     covered: false,
+    sunlitSec: sunElevationDeg > 0 && !extra.covered ? durationSec : 0,
     ...place,
     ...extra,
   } as Segment;

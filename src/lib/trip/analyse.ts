@@ -2,10 +2,10 @@ import type { Analysis, LegVerdict, RoutePath, SeatSun, TimedLeg, Vehicle } from
 import { plotCourse } from "../route/course";
 import { leavesReversed } from "../route/reversals";
 import { CABINS } from "../seats/cabins";
-import { sunPerSeat } from "../seats/rays";
+import { sunPerSeat } from "../seats/seatSun";
 import { timeCourse } from "./segments";
-import { departureMsOf, type TripTiming } from "./timing";
-import { judgeSides, sumBySide } from "./verdict";
+import { departureMsOf, scheduleOf, type TripTiming } from "./timing";
+import { isSunlit, judgeSides, sumBySide } from "./verdict";
 
 export type TripOutcome = {
   vehicle: Vehicle;
@@ -19,14 +19,14 @@ export type TripOutcome = {
 
 export function analyseTrip(path: RoutePath, timing: TripTiming): TripOutcome {
   const departureMs = departureMsOf(timing);
-  const course = plotCourse(path, timing.vehicle);
+  const course = plotCourse(path, scheduleOf(path, timing));
   const { legs, totals } = timeCourse(course, departureMs);
   const segments = legs.flatMap((leg) => leg.segments);
   const { side, score } = judgeSides(totals);
 
   const perLeg = legs.map((leg) => {
     const [firstStretch] = course.legs[leg.index].range;
-    return judgeLeg(leg, leavesReversed(course.stretches, course.reversals, firstStretch));
+    return judgeLeg(leg, leavesReversed(course.stretches, firstStretch));
   });
 
   return {
@@ -39,6 +39,7 @@ export function analyseTrip(path: RoutePath, timing: TripTiming): TripOutcome {
       overallSide: side,
       overallScore: score,
       nightOnly: totals.nightOnly,
+      sunless: totals.sunless,
       weightedSec: { left: totals.left, right: totals.right },
       clockSec: sumBySide(segments, "durationSec"),
       durationSec: course.durationSec,
@@ -59,6 +60,7 @@ function judgeLeg({ index, segments }: TimedLeg, reversed: boolean): LegVerdict 
     sunLeftMin: Math.round(left / 60),
     sunRightMin: Math.round(right / 60),
     nightOnly: segments.length > 0 && segments.every((segment) => segment.exposure === "none_night"),
+    sunless: !segments.some(isSunlit),
     reversed,
   };
 }

@@ -1,14 +1,14 @@
 import type { Exposure, Position, Segment, TimedLeg } from "../../types/trip";
-import { shareNearest } from "../route/sphere";
 import { endMsOf } from "./verdict";
 
 /** What the map and the timeline call a segment. */
-export type Light = Exposure | "tunnel";
+export type Light = Exposure | "tunnel" | "ferry";
 
-/** Neighbouring segments of one leg in the same light. */
+/** Neighbouring segments of one leg in the same light. A reversal ends it. */
 export type Run = { legIndex: number; light: Light; startMs: number; endMs: number; segments: Segment[] };
 
-export function lightOf({ exposure, covered }: Segment): Light {
+export function lightOf({ exposure, covered, onFerry }: Segment): Light {
+  if (onFerry) return "ferry";
   return covered && exposure !== "none_night" ? "tunnel" : exposure;
 }
 
@@ -18,7 +18,7 @@ export function joinIntoRuns(legs: TimedLeg[]): Run[] {
     let run: Run | undefined;
     for (const segment of leg.segments) {
       const light = lightOf(segment);
-      if (run?.light !== light) {
+      if (run?.light !== light || run.segments[0].reversed !== segment.reversed) {
         run = { legIndex: leg.index, light, startMs: segment.startMs, endMs: 0, segments: [] };
         runs.push(run);
       }
@@ -34,10 +34,4 @@ export function shapeOf(segments: Segment[], legPoints: Position[]): Position[] 
   const first = segments[0];
   const last = segments[segments.length - 1];
   return [first.start, ...legPoints.slice(first.innerPoints[0], last.innerPoints[1]), last.end];
-}
-
-/** The index of the segment that passes nearest to a position. */
-export function nearestSegment(segments: Segment[], target: Position): number {
-  const gaps = segments.map(({ start, end }) => shareNearest(start, end, target).gapSquared);
-  return gaps.reduce((nearest, gap, index) => (gap < gaps[nearest] ? index : nearest), 0);
 }

@@ -17,7 +17,7 @@ export type Axes = {
   rightX: number;
   rightY: number;
   rightZ: number;
-  /** 0 in a tunnel. */
+  /** 0 in a tunnel and on a ferry. */
   openSec: number;
 };
 
@@ -30,7 +30,7 @@ export function groupIntoSpans(stretches: Stretch[]): Span[] {
   let axes: Axes[] = [];
   let spanEndSec = -Infinity;
   for (let i = 0; i < stretches.length; i++) {
-    const { startSec, durationSec, east, north, midLat, midLng, covered } = stretches[i];
+    const { startSec, durationSec, east, north, midLat, midLng, covered, onFerry } = stretches[i];
     const midSec = startSec + durationSec / 2;
     if (midSec >= spanEndSec) {
       spanEndSec = midSec + SPAN_SEC;
@@ -49,7 +49,7 @@ export function groupIntoSpans(stretches: Stretch[]): Span[] {
       rightX: east * sinLat * cosLng - north * sinLng,
       rightY: east * sinLat * sinLng + north * cosLng,
       rightZ: -east * cosLat,
-      openSec: covered ? 0 : durationSec,
+      openSec: covered || onFerry ? 0 : durationSec,
     });
   }
   return spans;

@@ -6,7 +6,7 @@ import { sunDuring, type Span } from "./spans";
 /** The margin puts exactly 15° and 165° ahead and behind, whichever way they were rounded. */
 const SIN_SIDE_EDGE = Math.sin(15 * RAD) + 1e-12;
 
-export type SunTotals = BySide & { nightOnly: boolean };
+export type SunTotals = BySide & { nightOnly: boolean; sunless: boolean };
 
 /**
  * The spec's weights, summed by side. Result and the departure scan both come from here.
@@ -21,6 +21,7 @@ export function sweepSun(spans: Span[], departureMs: number, sideSun?: Float64Ar
   let left = 0;
   let right = 0;
   let nightOnly = spans.length > 0;
+  let sunless = true;
   let offset = 0;
 
   for (const span of spans) {
@@ -32,6 +33,7 @@ export function sweepSun(spans: Span[], departureMs: number, sideSun?: Float64Ar
       const up = x * axes.upX + y * axes.upY + z * axes.upZ;
       if (up <= firstLight) continue;
       nightOnly = false;
+      if (sunless && axes.openSec > 0) sunless = false;
 
       // up is sin(elevation), level is cos(elevation), and across is level × sin(relAngle).
       const across = x * axes.rightX + y * axes.rightY + z * axes.rightZ;
@@ -46,5 +48,5 @@ export function sweepSun(spans: Span[], departureMs: number, sideSun?: Float64Ar
     }
     offset += count;
   }
-  return { left, right, nightOnly };
+  return { left, right, nightOnly, sunless };
 }

@@ -16,12 +16,12 @@ export function judgeSides({ left, right }: BySide): { side: SideChoice; score: 
 }
 
 export function isSunlit(segment: Segment): boolean {
-  return segment.exposure !== "none_night" && !segment.covered;
+  return segment.sunlitSec > 0;
 }
 
 /** The side that the sun reaches during a segment, if it reaches one. */
-export function sunlitSide({ exposure, covered }: Segment): Side | null {
-  return !covered && (exposure === "left" || exposure === "right") ? exposure : null;
+export function sunlitSide({ exposure, sunlitSec }: Segment): Side | null {
+  return sunlitSec > 0 && (exposure === "left" || exposure === "right") ? exposure : null;
 }
 
 export function sumBySide(segments: Segment[], measure: "weight" | "durationSec"): BySide {

@@ -2,110 +2,115 @@ import { useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { ApproximateNotice } from "@/components/ApproximateNotice";
-import { ChoiceField } from "@/components/ChoiceField";
+import { BelowTheFold } from "@/components/BelowTheFold";
 import { Page } from "@/components/Page";
 import { Panel } from "@/components/Panel";
+import { useNow } from "@/components/useNow";
 import { WithRoute } from "@/components/WithRoute";
 import { Words } from "@/components/Words";
-import { candidateCount, MAX_CANDIDATES, pickBestDeparture, scanDepartures, type ScanWindow } from "@/lib";
+import { DOT } from "@/i18n/phrases";
+import { pickBestDeparture, scanSeats, type Departure, type ScanWindow } from "@/lib";
+import { feasible } from "@/state/answer";
 import { leavingAt } from "@/state/requests";
 import { usePhrases, useTripClock } from "@/state/wording";
+import { SPACE } from "@/theme/metrics";
 import type { ScreenProps } from "@/types/screens";
 import type { RoutePath, TripRequest } from "@/types/trip";
-import { ScoreBar } from "./ScoreBar";
+import { COLUMNS, ScoreBar } from "./ScoreBar";
+import { WindowPanel } from "./WindowPanel";
 
-const WINDOW_HOURS = Array.from({ length: 12 }, (_, i) => i + 1);
-const STEPS_MIN = [15, 30, 60];
-
-const fits = (window: ScanWindow): boolean => candidateCount(window) <= MAX_CANDIDATES;
+const msOf = ({ departureAt }: { departureAt: string }): number => Date.parse(departureAt);
 
 export function BestTimeScreen({ route: { params }, navigation }: ScreenProps<"BestTime">): ReactElement {
-  const open = (departureAt: string): void =>
-    navigation.push("Result", { request: leavingAt(params.request, Date.parse(departureAt)) });
+  const open = (departureMs: number): void =>
+    navigation.push("Result", { request: leavingAt(params.request, departureMs) });
   return (
     <WithRoute {...params}>{({ path }) => <BestTime request={params.request} path={path} onOpen={open} />}</WithRoute>
   );
 }
 
-function BestTime({
-  request,
-  path,
-  onOpen,
-}: {
-  request: TripRequest;
-  path: RoutePath;
-  onOpen: (departureAt: string) => void;
-}): ReactElement {
+type Props = { request: TripRequest; path: RoutePath; onOpen: (departureMs: number) => void };
+
+function BestTime({ request, path, onOpen }: Props): ReactElement {
   const { t } = useTranslation();
   const say = usePhrases();
   const clock = useTripClock(request);
   const [window, setWindow] = useState<ScanWindow>({ windowHours: 6, stepMin: 30 });
-  const { points } = useMemo(() => scanDepartures(path, request, window), [path, request, window]);
-  const best = pickBestDeparture(points);
-  const timeOf = ({ departureAt }: { departureAt: string }): { time: string } => ({
-    time: clock.time(Date.parse(departureAt)),
-  });
+  const departures = useMemo(() => scanSeats(path, feasible(request, path), window), [path, request, window]);
+  const { top, advised, wonBy, inDaylight, leastSun, gone } = pickBestDeparture(departures, useNow());
+  const { approximate } = path;
+  const timeOf = (departure: Departure): { time: string } => ({ time: clock.time(msOf(departure)) });
+  // On an approximate route the rider sees only bands, and must see a difference.
+  const showsLeast = leastSun && !(approximate && leastSun.seat.band === advised.seat.band);
 
-  /** A wider window takes the next step that still fits. */
-  function widen(windowHours: number): void {
-    const stepMin = STEPS_MIN.find((step) => step >= window.stepMin && fits({ windowHours, stepMin: step }));
-    if (stepMin) setWindow({ windowHours, stepMin });
+  function barFor(departure: Departure): ReactElement {
+    const { score, sunless, nightOnly, seat } = departure;
+    const atMs = msOf(departure);
+    const [isBest, isOwn, isGone] = [departure === top, atMs === msOf(request), gone.includes(departure)];
+    const tags = [
+      isBest && t("bestTime.best"),
+      isOwn && t("bestTime.yours"),
+      isGone && t("bestTime.gone"),
+      clock.isOtherDay(atMs) && clock.date(atMs),
+    ];
+    return (
+      <ScoreBar
+        key={atMs}
+        {...{ score, isBest, isOwn, isGone }}
+        isDark={nightOnly}
+        time={clock.timeOnly(atMs)}
+        tags={tags.filter(Boolean).join(DOT)}
+        verdict={[say.side(departure), say.bareScore(score, { sunless, approximate })].join(DOT)}
+        seatSun={sunless ? t("plan.none") : say.seatSun(seat, approximate, "bare")}
+        onPress={() => onOpen(atMs)}
+      />
+    );
   }
 
   return (
     <Page>
-      <Panel>
-        <View>
+      <Panel style={styles.chart}>
+        <View style={styles.advice}>
           <Words look="title" role="heading">
-            {t("bestTime.leaveAt", timeOf(best.point))}
+            {t("bestTime.leaveAt", timeOf(advised))}
           </Words>
-          <Words>{t(`bestTime.wonBy.${best.point.nightOnly ? "dark" : best.wonBy}`)}</Words>
-          {best.inDaylight && <Words look="strong">{t("bestTime.inDaylight", timeOf(best.inDaylight))}</Words>}
+          <Words look="small">
+            {t(`bestTime.wonBy.${advised.nightOnly ? "dark" : advised === top ? wonBy : "stillOpen"}`)}
+          </Words>
+          {inDaylight && <Words look="small">{t("bestTime.inDaylight", timeOf(inDaylight))}</Words>}
+          {showsLeast && (
+            <Words look="small">
+              {t("bestTime.leastSun", { ...timeOf(leastSun), sun: say.seatSun(leastSun.seat, approximate) })}
+            </Words>
+          )}
         </View>
-        {path.approximate && <ApproximateNotice />}
-        <View style={styles.pickers}>
-          <View style={styles.picker}>
-            <ChoiceField
-              label={t("bestTime.window")}
-              value={window.windowHours}
-              options={WINDOW_HOURS.map((value) => ({
-                value,
-                label: t("bestTime.windowOption", { duration: say.duration(value * 1800) }),
-              }))}
-              onChange={widen}
-            />
-          </View>
-          <View style={styles.picker}>
-            <ChoiceField
-              label={t("bestTime.step")}
-              value={window.stepMin}
-              options={STEPS_MIN.map((value) => ({
-                value,
-                label: say.duration(value * 60),
-                disabled: !fits({ ...window, stepMin: value }),
-              }))}
-              onChange={(stepMin) => setWindow({ ...window, stepMin })}
-            />
-          </View>
+        <View style={styles.heads}>
+          <View style={COLUMNS.time} />
+          <Words look="tab" tone="faintInk" style={COLUMNS.middle}>
+            {t("bestTime.chart")}
+          </Words>
+          <Words look="tab" tone="faintInk" centred style={COLUMNS.seat}>
+            {t("strip.label")}
+          </Words>
         </View>
+        {departures.map(barFor)}
       </Panel>
-      <Panel label={t("bestTime.chart")} style={styles.chart}>
-        {points.map((point) => (
-          <ScoreBar
-            key={point.departureAt}
-            point={point}
-            best={point === best.point}
-            clock={clock}
-            onPress={() => onOpen(point.departureAt)}
-          />
-        ))}
-      </Panel>
+      <BelowTheFold>
+        {approximate && <ApproximateNotice />}
+        <WindowPanel window={window} onChange={setWindow} />
+      </BelowTheFold>
     </Page>
   );
 }
 
 const styles = StyleSheet.create({
-  pickers: { flexDirection: "row", flexWrap: "wrap", gap: 12 },
-  picker: { flexGrow: 1, minWidth: "47%", maxWidth: "100%" },
-  chart: { padding: 8, gap: 0 },
+  chart: { padding: SPACE.snug, gap: 0 },
+  advice: { paddingHorizontal: SPACE.snug, paddingTop: SPACE.tight },
+  heads: {
+    flexDirection: "row",
+    alignItems: "flex-end",
+    gap: SPACE.tight,
+    paddingStart: SPACE.snug,
+    paddingBottom: SPACE.tight,
+  },
 });

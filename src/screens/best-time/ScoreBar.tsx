@@ -1,68 +1,95 @@
-import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
+import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Rect } from "react-native-svg";
 import { Tap } from "@/components/Tap";
 import { Words } from "@/components/Words";
 import { useLanguage } from "@/i18n";
-import { DOT } from "@/i18n/phrases";
-import { usePhrases } from "@/state/wording";
-import { FIELD_RADIUS } from "@/theme/metrics";
+import { FIELD_RADIUS, SPACE } from "@/theme/metrics";
 import { usePalette } from "@/theme/palette";
-import type { Clock } from "@/time/clock";
-import type { ScanPoint } from "@/types/trip";
 
-const BAR_HEIGHT = 10;
+const BAR_HEIGHT = 8;
+/** No score is under 50, so a bar that began at 0 would spend half its length on nothing. */
+const EMPTY_SCORE = 45;
 
-type Props = { point: ScanPoint; best: boolean; clock: Clock; onPress: () => void };
+export type BarProps = {
+  time: string;
+  /** Such as "Best", or the date. */
+  tags: string;
+  verdict: string;
+  seatSun: string;
+  score: number;
+  isDark: boolean;
+  isBest: boolean;
+  isOwn: boolean;
+  isGone: boolean;
+  onPress: () => void;
+};
 
-/** Bars lie on their side, so that each of 25 has room for its words and for a thumb. */
-export function ScoreBar({ point, best, clock, onPress }: Props): ReactElement {
-  const { t } = useTranslation();
+/** Bars lie on their side, so that each has room for its words and for a thumb. */
+export const ScoreBar = memo(function ScoreBar({
+  time,
+  tags,
+  verdict,
+  seatSun,
+  score,
+  isDark,
+  isBest,
+  isOwn,
+  isGone,
+  onPress,
+}: BarProps): ReactElement {
   const palette = usePalette();
-  const say = usePhrases();
   const { direction } = useLanguage();
-  const score = Math.round(point.score);
-  const time = clock.time(Date.parse(point.departureAt));
-  const side = say.side(point.side, point.nightOnly);
-  const mark = best ? [t("bestTime.best")] : [];
+  const percent = (100 * (score - EMPTY_SCORE)) / (100 - EMPTY_SCORE);
+  const frame = isBest
+    ? { backgroundColor: palette.accentWash, borderColor: palette.accent }
+    : isOwn && { borderColor: palette.faintInk };
 
   return (
-    <Tap
-      testID={best ? "best-bar" : "bar"}
-      onPress={onPress}
-      style={[styles.row, best && { backgroundColor: palette.accentWash, borderColor: palette.accent }]}
-    >
-      <View style={styles.words}>
-        <Words look="strong" tone={best ? "accent" : "ink"}>
-          {[time, ...mark].join(DOT)}
+    <Tap testID={isBest ? "best-bar" : "bar"} onPress={onPress} style={[styles.row, frame]}>
+      <Words look="small" tone={isBest ? "accent" : "faintInk"} style={styles.time}>
+        <Words look="strong" tone={isGone ? "faintInk" : "ink"}>
+          {time}
         </Words>
-        <Words>{[side, t("units.number", { value: score })].join(DOT)}</Words>
+        {tags && `\n${tags}`}
+      </Words>
+      <View style={styles.middle}>
+        <Words look="small">{verdict}</Words>
+        <Svg width="100%" height={BAR_HEIGHT}>
+          <Rect
+            x={direction === "rtl" ? `${100 - percent}%` : 0}
+            width={`${percent}%`}
+            height={BAR_HEIGHT}
+            rx={BAR_HEIGHT / 2}
+            fill={isDark ? palette.light.none_night : palette.accent}
+            fillOpacity={isBest || isDark ? 1 : isGone ? 0.2 : 0.5}
+          />
+        </Svg>
       </View>
-      <Svg width="100%" height={BAR_HEIGHT}>
-        <Rect width="100%" height={BAR_HEIGHT} rx={BAR_HEIGHT / 2} fill={palette.line} fillOpacity={0.6} />
-        <Rect
-          x={direction === "rtl" ? `${100 - score}%` : 0}
-          width={`${score}%`}
-          height={BAR_HEIGHT}
-          rx={BAR_HEIGHT / 2}
-          fill={point.nightOnly ? palette.light.none_night : palette.accent}
-          fillOpacity={best || point.nightOnly ? 1 : 0.5}
-        />
-      </Svg>
+      <Words look="small" centred style={styles.seat}>
+        {seatSun}
+      </Words>
     </Tap>
   );
-}
-
-const styles = StyleSheet.create({
-  row: {
-    paddingHorizontal: 8,
-    paddingTop: 2,
-    paddingBottom: 8,
-    gap: 2,
-    borderRadius: FIELD_RADIUS,
-    borderWidth: 1,
-    borderColor: "transparent",
-  },
-  words: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", columnGap: 12 },
 });
+
+export const COLUMNS = StyleSheet.create({
+  time: { width: "29%" },
+  middle: { flex: 1 },
+  seat: { width: "24%" },
+});
+
+const styles = {
+  ...COLUMNS,
+  ...StyleSheet.create({
+    row: {
+      flexDirection: "row",
+      alignItems: "center",
+      gap: SPACE.tight,
+      paddingStart: SPACE.snug,
+      borderRadius: FIELD_RADIUS,
+      borderWidth: 1,
+      borderColor: "transparent",
+    },
+  }),
+};

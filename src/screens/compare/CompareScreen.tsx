@@ -1,12 +1,15 @@
-import { useState, type ReactElement } from "react";
+import { useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ActionButton } from "@/components/ActionButton";
 import { ApproximateNotice } from "@/components/ApproximateNotice";
+import { BelowTheFold } from "@/components/BelowTheFold";
 import { DepartureField } from "@/components/DepartureField";
 import { Page } from "@/components/Page";
 import { Panel } from "@/components/Panel";
 import { WithRoute } from "@/components/WithRoute";
+import { adviseRider } from "@/lib";
 import { tripFor } from "@/state/answer";
+import { useComparedTimes } from "@/state/comparisons";
 import { notify } from "@/state/notify";
 import { leavingAt } from "@/state/requests";
 import { useTripClock } from "@/state/wording";
@@ -17,31 +20,51 @@ import { CompareTable } from "./CompareTable";
 
 const MAX_TIMES = 3;
 
-export function CompareScreen({ route: { params } }: ScreenProps<"Compare">): ReactElement {
-  return <WithRoute {...params}>{({ path }) => <Comparison request={params.request} path={path} />}</WithRoute>;
+export function CompareScreen({ route: { params }, navigation }: ScreenProps<"Compare">): ReactElement {
+  const open = (request: TripRequest): void => navigation.push("Result", { request });
+  return (
+    <WithRoute {...params}>{({ path }) => <Comparison request={params.request} path={path} onOpen={open} />}</WithRoute>
+  );
 }
 
-function Comparison({ request, path }: { request: TripRequest; path: RoutePath }): ReactElement {
+type Props = { request: TripRequest; path: RoutePath; onOpen: (request: TripRequest) => void };
+
+function Comparison({ request, path, onOpen }: Props): ReactElement {
   const { t } = useTranslation();
   const clock = useTripClock(request);
-  const [trips, setTrips] = useState(() => [tripFor(request, path)]);
-  const [nextMs, setNextMs] = useState(() => anHourAfter(Date.parse(request.departureAt)));
+  const [timesMs, setTimes] = useComparedTimes(request);
+  const [nextMs, setNextMs] = useState(() => anHourAfter(Math.max(...timesMs)));
+  const columns = useMemo(
+    () =>
+      timesMs.map((atMs) => {
+        const trip = tripFor(atMs === Date.parse(request.departureAt) ? request : leavingAt(request, atMs), path);
+        return { ...trip, marked: adviseRider(trip, null).marked };
+      }),
+    [timesMs, request, path],
+  );
 
   function add(): void {
-    if (trips.length >= MAX_TIMES) return notify(t("compare.full"));
-    if (trips.some((trip) => trip.departureMs === nextMs)) return notify(t("compare.duplicate"));
-    setTrips([...trips, tripFor(leavingAt(request, nextMs), path)].sort((a, b) => a.departureMs - b.departureMs));
+    if (timesMs.length >= MAX_TIMES) return notify(t("compare.full"));
+    if (timesMs.includes(nextMs)) return notify(t("compare.duplicate"));
+    setTimes([...timesMs, nextMs]);
     setNextMs(anHourAfter(nextMs));
   }
 
   return (
     <Page>
-      <CompareTable trips={trips} clock={clock} onRemove={(gone) => setTrips(trips.filter((trip) => trip !== gone))} />
-      <Panel>
-        <DepartureField label={t("compare.another")} origin={request.origin} utcMs={nextMs} onChange={setNextMs} />
-        <ActionButton kind="solid" label={t("compare.add")} onPress={add} />
-      </Panel>
-      {path.approximate && <ApproximateNotice />}
+      <CompareTable
+        columns={columns}
+        clock={clock}
+        onOpen={onOpen}
+        onRemove={(goneMs) => setTimes(timesMs.filter((atMs) => atMs !== goneMs))}
+      />
+      <BelowTheFold>
+        <Panel>
+          <DepartureField label={t("compare.another")} origin={request.origin} utcMs={nextMs} onChange={setNextMs} />
+          <ActionButton kind="solid" label={t("compare.add")} onPress={add} />
+        </Panel>
+        {path.approximate && <ApproximateNotice />}
+      </BelowTheFold>
     </Page>
   );
 }

@@ -2,81 +2,101 @@ import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Panel } from "@/components/Panel";
-import { IconTap } from "@/components/Tap";
+import { IconTap, Tap } from "@/components/Tap";
+import { useSingleTap } from "@/components/useSingleTap";
 import { Words } from "@/components/Words";
-import type { Trip } from "@/state/answer";
+import type { RatedSeat } from "@/lib";
+import { verdictOf, type Trip } from "@/state/answer";
 import { usePhrases } from "@/state/wording";
+import { FIELD_RADIUS, SPACE } from "@/theme/metrics";
 import { usePalette } from "@/theme/palette";
 import type { Clock } from "@/time/clock";
+import type { Side, TripRequest } from "@/types/trip";
 
-const SIDES = ["left", "right"] as const;
+export type Column = Trip & { marked: RatedSeat | null };
+
+type Props = {
+  columns: Column[];
+  clock: Clock;
+  onOpen: (request: TripRequest) => void;
+  onRemove: (departureMs: number) => void;
+};
 
 /** A column for each time. Each measure's name has a line of its own, which leaves the columns the whole width. */
-export function CompareTable({
-  trips,
-  clock,
-  onRemove,
-}: {
-  trips: Trip[];
-  clock: Clock;
-  onRemove: (trip: Trip) => void;
-}): ReactElement {
+export function CompareTable({ columns, clock, onOpen, onRemove }: Props): ReactElement {
   const { t } = useTranslation();
-  const { line, faintInk } = usePalette();
+  const { accentWash, faintInk } = usePalette();
   const say = usePhrases();
+  const remove = useSingleTap(onRemove);
 
-  const row = (label: string, cell: (trip: Trip) => ReactNode, first = false): ReactElement => (
-    <View style={[styles.measure, !first && { borderTopWidth: 1, paddingTop: 12, borderColor: line }]}>
-      <Words look="signpost" tone="faintInk" role="heading">
+  /** Fine enough that the two sides' figures bear out the verdict, however little sun there is. */
+  function weighted({ analysis: { weightedSec } }: Column, side: Side): string {
+    const mostSec = Math.max(weightedSec.left, weightedSec.right);
+    if (mostSec > 0 && mostSec < 60)
+      return t("units.seconds", { seconds: +weightedSec[side].toFixed(mostSec < 10 ? 1 : 0) });
+    return t("units.minutes", { minutes: +(weightedSec[side] / 60).toFixed(mostSec < 600 ? 1 : 0) });
+  }
+
+  function arrival({ request, arrivalMs }: Column): string {
+    const time = clock.time(arrivalMs);
+    return request.tripSec === undefined ? t("compare.about", { time }) : time;
+  }
+
+  const cells = (cell: (column: Column) => ReactNode): ReactElement => (
+    <View style={styles.cells}>{columns.map(cell)}</View>
+  );
+  const measure = (label: string, textOf: (column: Column) => string, isVerdict = false): ReactElement => (
+    <View>
+      <Words look="small" tone="faintInk" role="heading">
         {label}
       </Words>
-      <View style={styles.cells}>
-        {trips.map((trip) => (
-          <View key={trip.departureMs} testID={first ? "compare-column" : undefined} style={styles.cell}>
-            {cell(trip)}
-          </View>
-        ))}
-      </View>
+      {cells((column) => (
+        <Words
+          key={column.departureMs}
+          look={isVerdict ? "lead" : "strong"}
+          tone={isVerdict ? "accent" : "ink"}
+          style={styles.cell}
+        >
+          {textOf(column)}
+        </Words>
+      ))}
     </View>
   );
 
   return (
     <Panel testID="comparison">
-      {row(
-        t("departure.label"),
-        (trip) => (
-          <View style={styles.heading}>
-            <Words look="lead">{clock.time(trip.departureMs)}</Words>
-            {trips.length > 1 && (
-              <IconTap
-                icon="close"
-                color={faintInk}
-                label={t("compare.remove", { time: clock.time(trip.departureMs) })}
-                onPress={() => onRemove(trip)}
-              />
-            )}
-          </View>
-        ),
-        true,
-      )}
-      {row(t("compare.side"), ({ analysis }) => (
-        <Words look="lead" tone="accent">
-          {say.side(analysis.overallSide, analysis.nightOnly)}
-        </Words>
-      ))}
-      {row(t("compare.sun"), ({ analysis }) =>
-        SIDES.map((side) => (
-          <Words key={side} look="small">
-            {t(`compare.sunMinutes.${side}`, { minutes: Math.round(analysis.weightedSec[side] / 60) })}
+      {cells(({ departureMs, request }) => (
+        <Tap
+          key={departureMs}
+          testID="compare-column"
+          aria-label={t("compare.open", { time: clock.time(departureMs) })}
+          onPress={() => onOpen(request)}
+          style={[styles.cell, styles.opener, { backgroundColor: accentWash }]}
+        >
+          <Words look="lead" tone="accent">
+            {clock.time(departureMs)}
           </Words>
-        )),
+        </Tap>
+      ))}
+      {measure(t("compare.side"), (column) => say.side(verdictOf(column)), true)}
+      {measure(t("strip.label"), ({ marked, approximate }) =>
+        marked ? say.seatSun(marked, approximate, "bare") : t("plan.none"),
       )}
-      {row(t("compare.score"), ({ analysis }) => (
-        <Words look="lead">{t("units.number", { value: Math.round(analysis.overallScore) })}</Words>
-      ))}
-      {row(t("compare.arrival"), ({ arrivalMs }) => (
-        <Words>{clock.time(arrivalMs)}</Words>
-      ))}
+      {measure(t("compare.score"), (column) => say.bareScore(column.analysis.overallScore, verdictOf(column)))}
+      {measure(t("compare.weightedSun.left"), (column) => weighted(column, "left"))}
+      {measure(t("compare.weightedSun.right"), (column) => weighted(column, "right"))}
+      {measure(t("compare.arrival"), arrival)}
+      {columns.length > 1 &&
+        cells(({ departureMs }) => (
+          <View key={departureMs} style={[styles.cell, styles.remover]}>
+            <IconTap
+              icon="bin"
+              color={faintInk}
+              label={t("compare.remove", { time: clock.time(departureMs) })}
+              onPress={() => remove(departureMs)}
+            />
+          </View>
+        ))}
       <Words look="small" tone="faintInk">
         {t("compare.weighted")}
       </Words>
@@ -85,8 +105,8 @@ export function CompareTable({
 }
 
 const styles = StyleSheet.create({
-  measure: { gap: 4 },
-  cells: { flexDirection: "row", gap: 4 },
+  cells: { flexDirection: "row", gap: SPACE.tight },
   cell: { flex: 1 },
-  heading: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", minHeight: 44 },
+  opener: { borderRadius: FIELD_RADIUS, paddingHorizontal: SPACE.snug },
+  remover: { alignItems: "flex-start", marginVertical: -SPACE.snug },
 });

@@ -4,12 +4,22 @@ import type { ScrollView } from "react-native";
 import { ActionButton } from "@/components/ActionButton";
 import { Page } from "@/components/Page";
 import { Trouble } from "@/components/Remark";
+import { useNow } from "@/components/useNow";
 import { findPlaceClash } from "@/lib";
 import { relay } from "@/services/relay";
-import { draftDeparture, fillDraft, setPlace, useDraft, type PlaceSlot } from "@/state/draft";
+import {
+  draftFault,
+  draftItinerary,
+  draftPlan,
+  fillDraft,
+  setPlace,
+  useDraft,
+  wallClockOf,
+  type PlaceSlot,
+} from "@/state/draft";
 import { notify } from "@/state/notify";
 import { newRequest } from "@/state/requests";
-import { prepareFromCache } from "@/state/routes";
+import { prepareFromCache, unlessSlow } from "@/state/routes";
 import type { ScreenProps } from "@/types/screens";
 import type { RecentSearch } from "@/types/trip";
 import { JourneyPanel } from "./JourneyPanel";
@@ -20,29 +30,37 @@ import { RoutePanel } from "./RoutePanel";
 export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactElement {
   const { t } = useTranslation();
   const draft = useDraft();
+  const nowMs = useNow();
   const page = useRef<ScrollView>(null);
+  /** A time that the last recent put into the form, which the next one may replace. */
+  const borrowedTime = useRef<string | null>(null);
   // The slot outlives the sheet, which keeps its title while it slides away.
   const [search, setSearch] = useState<{ slot: PlaceSlot; open: boolean }>({ slot: "origin", open: false });
   const closeSearch = (): void => setSearch({ ...search, open: false });
 
-  const { origin, destination } = draft;
-  const itinerary = origin && destination && { ...draft, origin, destination };
+  const itinerary = draftItinerary(draft);
   const clash = itinerary && findPlaceClash(itinerary);
+  const isReady = itinerary && !clash && !draftFault(draft, nowMs);
 
   function analyse(): void {
-    if (itinerary) navigation.navigate("Result", { request: newRequest(itinerary, draftDeparture(draft, Date.now())) });
+    if (itinerary) navigation.navigate("Result", { request: newRequest(itinerary, draftPlan(draft, Date.now())) });
   }
 
   const reuse = useCallback(
     async ({ request: earlier }: RecentSearch): Promise<void> => {
-      fillDraft(earlier);
+      const { typedTime } = useDraft.getState();
+      const isRidersOwn = typedTime !== null && typedTime !== borrowedTime.current;
+      borrowedTime.current = isRidersOwn || Date.parse(earlier.departureAt) < Date.now() ? null : wallClockOf(earlier);
+      fillDraft(earlier, isRidersOwn ? typedTime : borrowedTime.current);
       page.current?.scrollTo({ y: 0 });
+
       const filled = useDraft.getState();
+      const health = relay.isUp();
       // The rider may have moved on during the health check.
-      if ((await relay.isUp()) || useDraft.getState() !== filled || !navigation.isFocused()) return;
-      const request = newRequest(earlier, draftDeparture(filled, Date.now()));
+      if ((await unlessSlow(health)) || useDraft.getState() !== filled || !navigation.isFocused()) return;
+      const request = newRequest(earlier, draftPlan(filled, Date.now()));
       if (await prepareFromCache(request)) navigation.navigate("Result", { request });
-      else notify(t("route.offline"));
+      else if (!(await health)) notify(t("route.offline"));
     },
     [navigation, t],
   );
@@ -50,10 +68,10 @@ export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactElement {
   return (
     <Page ref={page}>
       <RoutePanel onPick={(slot) => setSearch({ slot, open: true })} />
-      <JourneyPanel />
+      <JourneyPanel nowMs={nowMs} />
       {clash && <Trouble text={t(clash === "ends" ? "home.sameEnds" : "home.sameNeighbours")} />}
-      <ActionButton kind="solid" label={t("home.analyse")} disabled={!itinerary || clash !== null} onPress={analyse} />
-      <RecentTrips onReuse={reuse} />
+      <ActionButton kind="solid" label={t("home.analyse")} disabled={!isReady} onPress={analyse} />
+      <RecentTrips nowMs={nowMs} onReuse={reuse} />
       <PlaceSearchSheet
         {...search}
         onClose={closeSearch}

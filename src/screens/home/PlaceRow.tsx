@@ -5,6 +5,7 @@ import { LineIcon, type IconName } from "@/components/LineIcon";
 import { Tap } from "@/components/Tap";
 import { Words } from "@/components/Words";
 import { usePhrases } from "@/state/wording";
+import { SPACE } from "@/theme/metrics";
 import { usePalette } from "@/theme/palette";
 import type { Place } from "@/types/trip";
 
@@ -32,7 +33,7 @@ export function PlaceRow({ icon, end, label, place, placeholder, onPress, childr
         {rail(end === "last")}
       </View>
       <Tap
-        aria-label={`${label}, ${place?.name ?? placeholder}`}
+        aria-label={`${label}, ${place ? say.name(place) : placeholder}`}
         onPress={onPress}
         style={[useFieldBox(), styles.field]}
       >
@@ -50,8 +51,15 @@ export function PlaceRow({ icon, end, label, place, placeholder, onPress, childr
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row" },
-  rail: { alignItems: "center", gap: 4, marginEnd: 12 },
+  rail: { alignItems: "center", gap: SPACE.tight, marginEnd: SPACE.cosy },
   line: { flex: 1, width: 2 },
-  field: { flex: 1, flexDirection: "column", alignItems: "stretch", gap: 0, paddingVertical: 8, marginVertical: 4 },
-  controls: { flexDirection: "row", alignItems: "center", marginEnd: -12 },
+  field: {
+    flex: 1,
+    flexDirection: "column",
+    alignItems: "stretch",
+    gap: 0,
+    paddingVertical: SPACE.snug,
+    marginVertical: SPACE.tight,
+  },
+  controls: { flexDirection: "row", alignItems: "center", marginEnd: -SPACE.cosy },
 });

@@ -1,64 +1,84 @@
-import { useState, type ReactElement } from "react";
+import { useRef, useState, type ReactElement, type Ref } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, ScrollView, StyleSheet, TextInput, View } from "react-native";
 import { ActionButton } from "@/components/ActionButton";
 import { useFieldBox } from "@/components/FieldFrame";
-import { LineIcon, type IconName } from "@/components/LineIcon";
+import { LineIcon } from "@/components/LineIcon";
 import { Trouble, Waiting } from "@/components/Remark";
 import { Sheet } from "@/components/Sheet";
-import { Tap } from "@/components/Tap";
 import { Words } from "@/components/Words";
 import type { Problem } from "@/services/placeRouteService";
-import type { PlaceSlot } from "@/state/draft";
+import { useDraft, type Draft, type PlaceSlot } from "@/state/draft";
 import { recentPlaces, useRecents } from "@/state/recents";
+import { MAY_PASS } from "@/state/routes";
 import { useSuggestions } from "@/state/suggestions";
 import { usePhrases } from "@/state/wording";
-import { TEXT_STYLES } from "@/theme/metrics";
+import { SPACE, TEXT_STYLES } from "@/theme/metrics";
 import { usePalette } from "@/theme/palette";
 import type { Place } from "@/types/trip";
+import { PlaceList } from "./PlaceList";
 
-type Chooser = { onChoose: (place: Place) => void };
+const EXAMPLE = "48.1402, 11.5583";
+const MESSAGES: Partial<
+  Record<Problem, `search.${"offline" | "timeout" | "offGlobe" | "unclearPosition" | "unclearLink"}`>
+> = {
+  offline: "search.offline",
+  timeout: "search.timeout",
+  "off-globe": "search.offGlobe",
+  "unclear-position": "search.unclearPosition",
+  "unclear-link": "search.unclearLink",
+};
+
+type Chooser = { slot: PlaceSlot; onChoose: (place: Place) => void };
 
 export function PlaceSearchSheet({
-  slot,
   open,
   onClose,
-  onChoose,
-}: Chooser & { slot: PlaceSlot; open: boolean; onClose: () => void }): ReactElement {
+  ...chooser
+}: Chooser & { open: boolean; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
+  const input = useRef<TextInput>(null);
+  const { slot } = chooser;
   const title = typeof slot === "number" ? t("home.stop", { number: slot + 1 }) : t(`home.${slot}`);
   return (
-    <Sheet tall title={title} open={open} onClose={onClose}>
-      {open && <PlaceSearch onChoose={onChoose} />}
+    <Sheet tall title={title} open={open} onClose={onClose} onShown={() => input.current?.focus()}>
+      {open && <PlaceSearch {...chooser} input={input} />}
     </Sheet>
   );
 }
 
-function messageFor(problem: Problem): `search.${"offline" | "timeout" | "offGlobe" | "unavailable"}` {
-  if (problem === "offline" || problem === "timeout") return `search.${problem}`;
-  return problem === "off-globe" ? "search.offGlobe" : "search.unavailable";
+/** Where to look first: the other end of the trip. */
+function otherEnd({ origin, destination }: Draft, slot: PlaceSlot): Place | null {
+  if (typeof slot === "number") return origin ?? destination;
+  return slot === "origin" ? destination : origin;
 }
 
-function PlaceSearch({ onChoose }: Chooser): ReactElement {
+function PlaceSearch({ slot, onChoose, input }: Chooser & { input: Ref<TextInput> }): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
+  const say = usePhrases();
   const [text, setText] = useState("");
-  const { status, reply, retry } = useSuggestions(text);
+  const { status, reply, retry } = useSuggestions(
+    text,
+    useDraft((draft) => otherEnd(draft, slot)),
+  );
   const recent = recentPlaces(useRecents(({ recents }) => recents));
   const found = reply?.data ?? [];
-  const problem = status === "done" ? reply?.problem : undefined;
+  const problem = reply?.problem;
 
   return (
     <>
       <View style={useFieldBox(true)}>
         <LineIcon name="search" />
         <TextInput
+          ref={input}
           aria-label={t("search.label")}
           placeholder={t("search.placeholder")}
           placeholderTextColor={palette.faintInk}
           value={text}
           onChangeText={setText}
-          autoFocus
+          // In Android's modal this takes the focus and raises no keyboard, so there it waits until the sheet is up.
+          autoFocus={Platform.OS !== "android"}
           autoCorrect={false}
           autoComplete="off"
           returnKeyType="search"
@@ -72,20 +92,20 @@ function PlaceSearch({ onChoose }: Chooser): ReactElement {
       >
         {status === "tooShort" && <Words tone="faintInk">{t("search.prompt")}</Words>}
         {status === "tooLong" && <Trouble text={t("search.tooLong")} />}
-        {status === "searching" && found.length === 0 && <Waiting text={t("search.searching")} />}
-        {status === "done" && !problem && found.length === 0 && <Words tone="faintInk">{t("search.nothing")}</Words>}
+        {status === "searching" && <Waiting text={t("search.searching")} />}
+        {reply?.data?.length === 0 && <Words tone="faintInk">{t("search.nothing")}</Words>}
         {problem && (
-          <Trouble text={t(messageFor(problem))}>
-            {problem !== "off-globe" && <ActionButton kind="link" label={t("app.retry")} onPress={retry} />}
+          <Trouble text={t(MESSAGES[problem] ?? "search.unavailable", { example: say.isolate(EXAMPLE) })}>
+            {MAY_PASS.includes(problem) && <ActionButton kind="link" label={t("app.retry")} onPress={retry} />}
           </Trouble>
         )}
-        {found.length > 0 && <PlaceList icon="pin" places={found} onChoose={onChoose} />}
+        {found.length > 0 && <PlaceList places={found} onChoose={onChoose} />}
         {(status === "tooShort" || problem) && recent.length > 0 && (
           <View>
             <Words look="signpost" tone="faintInk" role="heading">
               {t("search.recentPlaces")}
             </Words>
-            <PlaceList icon="clock" places={recent} onChoose={onChoose} />
+            <PlaceList places={recent} onChoose={onChoose} />
           </View>
         )}
         {found.length > 0 && (
@@ -95,28 +115,6 @@ function PlaceSearch({ onChoose }: Chooser): ReactElement {
         )}
       </ScrollView>
     </>
-  );
-}
-
-function PlaceList({ icon, places, onChoose }: Chooser & { icon: IconName; places: Place[] }): ReactElement {
-  const { line, faintInk } = usePalette();
-  const say = usePhrases();
-  return (
-    <View testID="places">
-      {places.map((place, index) => (
-        <Tap key={index} onPress={() => onChoose(place)} style={[styles.place, { borderColor: line }]}>
-          <LineIcon name={icon} size={20} color={faintInk} />
-          <View style={styles.names}>
-            <Words look="strong">{say.name(place)}</Words>
-            {place.area ? (
-              <Words look="small" tone="faintInk">
-                {place.area}
-              </Words>
-            ) : null}
-          </View>
-        </Tap>
-      ))}
-    </View>
   );
 }
 
@@ -130,14 +128,5 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: "solid",
   },
-  list: { gap: 16, paddingVertical: 8 },
-  place: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: 12,
-    paddingVertical: 8,
-    minHeight: 56,
-    borderBottomWidth: 1,
-  },
-  names: { flex: 1 },
+  list: { gap: SPACE.roomy, paddingVertical: SPACE.snug },
 });

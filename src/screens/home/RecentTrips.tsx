@@ -1,29 +1,35 @@
-import { memo, useDeferredValue, type ReactElement } from "react";
+import { useIsFocused } from "@react-navigation/native";
+import { memo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import ReanimatedSwipeable from "react-native-gesture-handler/ReanimatedSwipeable";
 import { ActionButton } from "@/components/ActionButton";
 import { Direction } from "@/components/Direction";
 import { LineIcon } from "@/components/LineIcon";
 import { Panel } from "@/components/Panel";
 import { IconTap, Tap } from "@/components/Tap";
+import { useSingleTap } from "@/components/useSingleTap";
 import { Words } from "@/components/Words";
-import { useLanguage } from "@/i18n";
 import { DOT } from "@/i18n/phrases";
 import { forgetAllTrips, forgetTrip, useRecents } from "@/state/recents";
+import { useSideAt } from "@/state/sideNow";
 import { useClock, usePhrases } from "@/state/wording";
-import { CARD_PADDING } from "@/theme/metrics";
+import { CARD_PADDING, SPACE } from "@/theme/metrics";
 import { usePalette } from "@/theme/palette";
-import { deviceZone } from "@/time/zones";
+import { defaultDepartureMs, deviceZone } from "@/time/zones";
 import type { RecentSearch } from "@/types/trip";
+import { gestures } from "./laterGestures";
 import { useSwipeGuard } from "./useSwipeGuard";
 
-type Props = { onReuse: (recent: RecentSearch) => void };
+type Props = { nowMs: number; onReuse: (recent: RecentSearch) => void };
 
-export function RecentTrips({ onReuse }: Props): ReactElement {
+export function RecentTrips({ nowMs, onReuse }: Props): ReactElement {
   const { t } = useTranslation();
+  const latest = useRecents((state) => state.recents);
+  const forget = useSingleTap(forgetTrip);
   // A search adds its row just as Result opens, and Result must not wait for it.
-  const recents = useDeferredValue(useRecents((state) => state.recents));
+  const [recents, setRecents] = useState(latest);
+  if (useIsFocused() && recents !== latest) setRecents(latest);
+
   if (recents.length === 0) {
     return (
       <Panel label={t("recents.title")}>
@@ -35,70 +41,83 @@ export function RecentTrips({ onReuse }: Props): ReactElement {
   return (
     <Panel label={t("recents.title")} action={clearAll} style={styles.card}>
       {recents.map((recent, index) => (
-        <RecentRow key={recent.id} recent={recent} divided={index > 0} onReuse={onReuse} />
+        <RecentRow
+          key={recent.id}
+          {...{ recent, onReuse, forget }}
+          divided={index > 0}
+          departureMs={defaultDepartureMs(nowMs)}
+        />
       ))}
     </Panel>
   );
 }
 
-const RecentRow = memo(function RecentRow({
-  recent,
-  divided,
-  onReuse,
-}: Props & { recent: RecentSearch; divided: boolean }): ReactElement {
+type RowProps = Pick<Props, "onReuse"> & {
+  recent: RecentSearch;
+  divided: boolean;
+  departureMs: number;
+  forget: (id: string) => void;
+};
+
+const RecentRow = memo(function RecentRow({ recent, divided, departureMs, onReuse, forget }: RowProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const say = usePhrases();
-  const { direction } = useLanguage();
   const usedMs = Date.parse(recent.usedAt);
   const clock = useClock(deviceZone(), usedMs);
+  const now = useSideAt(recent, departureMs);
+  const { module } = gestures.useModule();
   const { noteSwipe, pressProps } = useSwipeGuard(() => onReuse(recent));
 
-  const { origin, destination, stops, vehicle } = recent.request;
-  const trip = say.between(origin, destination);
+  const { vehicle } = recent.request;
+  const trip = say.trip(recent.request);
   const facts = [
+    now?.approximate && t("route.approximate"),
     t(`vehicle.${vehicle}`),
-    stops.length > 0 && t("trip.stops", { count: stops.length }),
     t("recents.used", { count: recent.useCount }),
     clock.date(usedMs),
   ];
-  const forget = (): void => forgetTrip(recent.id);
-  const bin = (): ReactElement => (
-    <View style={[styles.bin, { backgroundColor: palette.alertWash }]}>
-      <LineIcon name="bin" color={palette.alert} />
-    </View>
-  );
 
-  // The swipeable opens only inside a left-to-right view.
-  return (
-    <Direction physical style={{ borderTopWidth: divided ? 1 : 0, borderColor: palette.line }}>
-      <ReanimatedSwipeable
-        testID="recent"
-        {...{ [direction === "rtl" ? "renderLeftActions" : "renderRightActions"]: bin }}
-        onSwipeableOpenStartDrag={noteSwipe}
-        onSwipeableOpen={forget}
-      >
-        <Direction style={[styles.row, { backgroundColor: palette.card }]}>
-          <Tap {...pressProps} style={styles.trip}>
-            <LineIcon name={vehicle} />
-            <View style={styles.texts}>
-              <Words look="strong">{trip}</Words>
-              <Words look="small" tone="faintInk">
-                {facts.filter(Boolean).join(DOT)}
-              </Words>
-            </View>
-          </Tap>
-          <IconTap icon="bin" color={palette.faintInk} label={t("recents.delete", { trip })} onPress={forget} />
-        </Direction>
-      </ReanimatedSwipeable>
+  const row = (
+    <Direction style={[styles.row, { backgroundColor: palette.card }]}>
+      <Tap {...pressProps} style={styles.trip}>
+        <LineIcon name={vehicle} />
+        <View style={styles.texts}>
+          <Words look="strong">{trip}</Words>
+          {now && (
+            <Words look="strong" tone="accent">
+              {t("recents.now", { answer: say.headline(now) })}
+            </Words>
+          )}
+          <Words look="small" tone="faintInk">
+            {facts.filter(Boolean).join(DOT)}
+          </Words>
+        </View>
+      </Tap>
+      <IconTap
+        icon="bin"
+        color={palette.faintInk}
+        label={t("recents.delete", { trip })}
+        onPress={() => forget(recent.id)}
+      />
     </Direction>
+  );
+  return (
+    <View testID="recent" style={{ borderTopWidth: divided ? 1 : 0, borderColor: palette.line }}>
+      {module ? (
+        <module.SwipeToDelete onStart={noteSwipe} onDelete={() => forgetTrip(recent.id)}>
+          {row}
+        </module.SwipeToDelete>
+      ) : (
+        row
+      )}
+    </View>
   );
 });
 
 const styles = StyleSheet.create({
   card: { padding: 0, gap: 0, overflow: "hidden" },
-  row: { flexDirection: "row", alignItems: "center", paddingStart: CARD_PADDING, paddingEnd: 4 },
-  trip: { flex: 1, flexDirection: "row", alignItems: "center", gap: 12, paddingVertical: 12 },
+  row: { flexDirection: "row", alignItems: "center", paddingStart: CARD_PADDING, paddingEnd: SPACE.tight },
+  trip: { flex: 1, flexDirection: "row", alignItems: "center", gap: SPACE.cosy, paddingVertical: SPACE.cosy },
   texts: { flex: 1 },
-  bin: { width: 160, alignItems: "center", justifyContent: "center" },
 });

@@ -4,10 +4,12 @@ import { Linking, Platform, StyleSheet, View } from "react-native";
 import { ActionButton } from "@/components/ActionButton";
 import { Panel } from "@/components/Panel";
 import { Trouble } from "@/components/Remark";
+import { IconTap } from "@/components/Tap";
 import { Words } from "@/components/Words";
-import { useDraft, type PlaceSlot } from "@/state/draft";
+import { swapEnds, useDraft, type PlaceSlot } from "@/state/draft";
 import { useMyLocation } from "@/state/myLocation";
 import { notify } from "@/state/notify";
+import { SPACE } from "@/theme/metrics";
 import { MAX_STOPS } from "@/types/limits";
 import { PlaceRow } from "./PlaceRow";
 import { StopList } from "./StopList";
@@ -31,7 +33,9 @@ export function RoutePanel({ onPick }: { onPick: (slot: PlaceSlot) => void }): R
         place={origin}
         placeholder={t("home.chooseOrigin")}
         onPress={() => onPick("origin")}
-      />
+      >
+        <IconTap icon="swapEnds" label={t("home.swap")} disabled={!origin && !destination} onPress={swapEnds} />
+      </PlaceRow>
       <StopList stops={stops} onPick={onPick} />
       <PlaceRow
         icon="flag"
@@ -65,7 +69,7 @@ export function RoutePanel({ onPick }: { onPick: (slot: PlaceSlot) => void }): R
       {status && status !== "finding" && (
         <View style={styles.footnote}>
           <Trouble text={t(`location.${status}`)}>
-            {status === "denied" && (
+            {(status === "denied" || status === "rough") && (
               <ActionButton kind="link" label={t("location.openSettings")} onPress={openSettings} />
             )}
           </Trouble>
@@ -76,7 +80,13 @@ export function RoutePanel({ onPick }: { onPick: (slot: PlaceSlot) => void }): R
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingTop: 12, paddingBottom: 4 },
-  actions: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", columnGap: 16, marginTop: 4 },
-  footnote: { marginBottom: 12 },
+  card: { gap: 0, paddingTop: SPACE.cosy, paddingBottom: SPACE.tight },
+  actions: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+    columnGap: SPACE.roomy,
+    marginTop: SPACE.tight,
+  },
+  footnote: { marginBottom: SPACE.cosy },
 });

@@ -2,19 +2,26 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { ApproximateNotice } from "@/components/ApproximateNotice";
+import { BelowTheFold } from "@/components/BelowTheFold";
 import type { IconName } from "@/components/LineIcon";
 import { Panel } from "@/components/Panel";
+import { Phrased } from "@/components/Phrased";
 import { Remark } from "@/components/Remark";
+import { useAnnouncement } from "@/components/useAnnouncement";
 import { Words } from "@/components/Words";
 import type { Advice, Note } from "@/lib";
-import type { Trip } from "@/state/answer";
-import { usePhrases, useTripClock } from "@/state/wording";
+import { verdictOf, type Trip } from "@/state/answer";
+import { useAdviceWords, usePhrases } from "@/state/wording";
+import { SPACE } from "@/theme/metrics";
 import { usePalette } from "@/theme/palette";
-import { SeatPlan } from "./seat-plan/SeatPlan";
+import { ArrivalPrompt } from "./ArrivalPrompt";
+import { LegEnds } from "./LegEnds";
+import { MovesBlock } from "./MovesBlock";
+import { RideView } from "./RideView";
 
 const NOTE_ICONS: Record<Note["kind"], IconName> = {
   reversal: "returnTrip",
-  changeSides: "swap",
+  ferry: "ferry",
   glare: "horizon",
   lowSun: "horizon",
   highSun: "sun",
@@ -23,54 +30,64 @@ const NOTE_ICONS: Record<Note["kind"], IconName> = {
 };
 
 /** The recommendation, with its reasons under it. */
-export function AnswerPanel({ trip, advice }: { trip: Trip; advice: Advice }): ReactElement {
+export function AnswerPanel({
+  trip,
+  advice,
+  onAskArrival,
+}: {
+  trip: Trip;
+  advice: Advice;
+  onAskArrival: () => void;
+}): ReactElement {
   const { t } = useTranslation();
   const { line } = usePalette();
   const say = usePhrases();
-  const clock = useTripClock(trip.request);
-  const { analysis, approximate, vehicle } = trip;
-  const sunTime = say.sunTime(analysis);
+  const words = useAdviceWords(trip, advice);
+  const verdict = verdictOf(trip);
+  const headline = say.headline(verdict);
+  useAnnouncement(headline);
 
   return (
-    <Panel testID="answer">
-      <View style={styles.lines}>
+    <Panel testID="answer" style={styles.card}>
+      <View>
         <Words look="headline" role="heading" testID="headline" aria-live="polite">
-          {say.headline(analysis)}
+          {headline}
         </Words>
-        <Words testID="hint">{say.line(advice.hint)}</Words>
-        <Words look="strong" tone="accent">
-          {say.score(analysis.overallScore, analysis.nightOnly)}
-        </Words>
+        {words.worth.length > 0 && <Phrased look="strong" tone="accent" testID="worth" parts={words.worth} />}
+        <Words testID="hint">{words.hint}</Words>
       </View>
-      {approximate && <ApproximateNotice />}
-      <SeatPlan vehicle={vehicle} advice={advice} approximate={approximate} />
-      {!analysis.nightOnly && (
-        <View style={[styles.reasons, { borderColor: line }]}>
-          {advice.notes.map((note, index) => (
-            <Remark key={index} icon={NOTE_ICONS[note.kind]}>
-              <Words look="strong">{say.note(note, clock, trip)}</Words>
+      {trip.approximate && <ApproximateNotice />}
+      <RideView trip={trip} advice={advice} />
+      <BelowTheFold>
+        <ArrivalPrompt trip={trip} onPress={onAskArrival} />
+        <View testID="reasons" style={[styles.reasons, { borderColor: line }]}>
+          {words.moves && <MovesBlock {...words.moves} />}
+          {words.notes.map(({ kind, text }) => (
+            <Remark key={text} icon={NOTE_ICONS[kind]}>
+              <Words>{text}</Words>
             </Remark>
           ))}
-          {sunTime && (
-            <Remark icon="clock">
-              <Words>{sunTime}</Words>
-            </Remark>
-          )}
-          {advice.reasons.map((reason, index) => (
-            <Remark key={index} icon={index === 0 ? vehicle : "check"}>
-              <Words>{say.line(reason)}</Words>
+          {words.reasons.map((reason) => (
+            <Remark key={reason} icon={trip.vehicle}>
+              <Words>{reason}</Words>
             </Remark>
           ))}
-          <Words look="small" tone="faintInk">
-            {t("result.frame")}
-          </Words>
+          {trip.legs.length === 1 && <LegEnds leg={trip.legs[0]} />}
+          <View>
+            <Words look="strong">{say.score(verdict.score, verdict)}</Words>
+            {!verdict.sunless && (
+              <Words look="small" tone="faintInk">
+                {t("result.frame")}
+              </Words>
+            )}
+          </View>
         </View>
-      )}
+      </BelowTheFold>
     </Panel>
   );
 }
 
 const styles = StyleSheet.create({
-  lines: { gap: 4 },
-  reasons: { gap: 12, paddingTop: 12, borderTopWidth: 1 },
+  card: { gap: SPACE.tight, paddingTop: SPACE.snug },
+  reasons: { gap: SPACE.cosy, marginTop: SPACE.snug, paddingTop: SPACE.cosy, borderTopWidth: 1 },
 });

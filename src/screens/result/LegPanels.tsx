@@ -5,41 +5,53 @@ import { Panel } from "@/components/Panel";
 import { Remark } from "@/components/Remark";
 import { Words } from "@/components/Words";
 import { DOT } from "@/i18n/phrases";
-import { legHint, otherSide } from "@/lib";
-import { useTrafficSide, type Trip } from "@/state/answer";
+import { otherSide } from "@/lib";
+import type { Trip } from "@/state/answer";
 import { usePhrases, useTripClock } from "@/state/wording";
+import { LegEnds } from "./LegEnds";
 
+/** Each leg's own answer, for someone who rides only that. It tells no one to move. */
 export function LegPanels({ trip }: { trip: Trip }): ReactElement {
   const { t } = useTranslation();
   const say = usePhrases();
   const clock = useTripClock(trip.request);
-  const trafficSide = useTrafficSide(trip.request);
-  const { perLeg, overallSide } = trip.analysis;
+  const { request, approximate, analysis } = trip;
 
   return (
     <>
-      {perLeg.map((verdict) => {
-        const { legIndex, recommendedSide, nightOnly, reversed, shadeScore } = verdict;
+      {analysis.perLeg.map(({ legIndex, recommendedSide, sunless, reversed, shadeScore }) => {
         const leg = trip.legs[legIndex];
-        const isSameSeat = overallSide !== "either" && recommendedSide === otherSide(overallSide);
+        const waitSec = request.waitsSec?.[legIndex] ?? 0;
+        const isSameSeat = analysis.overallSide !== "either" && recommendedSide === otherSide(analysis.overallSide);
+        const facts = [
+          say.period(clock, Date.parse(leg.startAt), Date.parse(leg.endAt), request.tripSec === undefined),
+          say.score(shadeScore, { sunless, approximate }),
+        ];
         return (
           <Panel key={legIndex} testID="leg-card" label={t("trip.leg", { number: legIndex + 1 })}>
             <View>
               <Words look="strong">{say.between(leg.from, leg.to)}</Words>
               <Words look="small" tone="faintInk">
-                {[
-                  say.period(clock, Date.parse(leg.startAt), Date.parse(leg.endAt)),
-                  say.score(shadeScore, nightOnly),
-                ].join(DOT)}
+                {facts.join(DOT)}
               </Words>
             </View>
             <View>
-              <Words look="title">{nightOnly ? t("result.legDark") : t(`headline.${recommendedSide}`)}</Words>
-              <Words>{say.line(legHint(trip.vehicle, verdict, trafficSide))}</Words>
+              {!sunless && (
+                <Words look="small" tone="faintInk">
+                  {t("result.legAlone")}
+                </Words>
+              )}
+              <Words look="title">{sunless ? t("result.legDark") : t(`headline.${recommendedSide}`)}</Words>
             </View>
             {reversed && recommendedSide !== "either" && (
               <Remark icon="returnTrip">
-                <Words look="small">{t(isSameSeat ? "result.sameSeat" : "result.reversedLeg")}</Words>
+                <Words>{t(isSameSeat ? "result.sameSeat" : "result.reversedLeg")}</Words>
+              </Remark>
+            )}
+            <LegEnds leg={leg} />
+            {waitSec > 0 && (
+              <Remark icon="pause">
+                <Words>{t("wait.length", { duration: say.duration(waitSec), place: say.name(leg.to) })}</Words>
               </Remark>
             )}
           </Panel>

@@ -1,54 +1,63 @@
-import { useMemo, type ReactElement } from "react";
+import { Fragment, useMemo, useRef, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import MapView, { Marker, Polyline, PROVIDER_GOOGLE, type LatLng } from "react-native-maps";
+import MapView, { Marker, Polyline, PROVIDER_GOOGLE, type LatLng, type Region } from "react-native-maps";
 import { signedDeg } from "@/lib";
 import { usePalette } from "@/theme/palette";
-import type { Position } from "@/types/trip";
-import { boundsOf, type MapProps } from "./drawing";
+import { LINE_WIDTH, toPosition, toSpot, type Spot } from "./drawing";
+import type { MapProps } from "./mapParts";
+import { PIN_SIZE, PinBadge, pinOffset } from "./PinBadge";
 
-const MARGIN = 1.3;
-const MIN_SPAN_DEG = 0.005;
-/** Android keeps only a pin's hue, so these differ in hue, and from the exposure colours. */
-const PIN_COLOURS = { start: "green", stop: "violet", end: "red" };
+function toLatLng(spot: Spot): LatLng {
+  const { lat, lng } = toPosition(spot);
+  return { latitude: lat, longitude: signedDeg(lng) };
+}
 
-const toLatLng = ({ lat, lng }: Position): LatLng => ({ latitude: lat, longitude: lng });
+function regionOf({ size, fit: { centre, degPerPoint } }: Pick<MapProps, "size" | "fit">): Region {
+  const [south, north] = [-0.5, 0.5].map(
+    (share) => toPosition({ ...centre, y: centre.y + share * size.height * degPerPoint }).lat,
+  );
+  return {
+    latitude: (south + north) / 2,
+    longitude: signedDeg(centre.x),
+    latitudeDelta: north - south,
+    longitudeDelta: size.width * degPerPoint,
+  };
+}
 
-export function GoogleRouteMap({ lines, pins, highlight, onTap }: MapProps): ReactElement {
+export function GoogleRouteMap({ size, fit, drawing, pins, highlight, onTap, onZoom }: MapProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
-
-  const region = useMemo(() => {
-    const { south, north, west, east } = boundsOf({ lines, pins });
-    return {
-      latitude: (south + north) / 2,
-      longitude: signedDeg((west + east) / 2),
-      latitudeDelta: Math.max(MIN_SPAN_DEG, (north - south) * MARGIN),
-      longitudeDelta: Math.max(MIN_SPAN_DEG, (east - west) * MARGIN),
-    };
-  }, [lines, pins]);
+  const map = useRef<MapView>(null);
+  const region = regionOf({ size, fit });
+  // Android cannot fit a region before it has both a map and a layout, which come in either order.
+  const showAll = (): void => map.current?.animateToRegion(region, 0);
 
   // Lines take no taps, as iOS would report one at the line's first point. The map's own tap is exact.
   const route = useMemo(
     () =>
-      lines.map(({ light, points }, index) => (
-        <Polyline
-          key={index}
-          coordinates={points.map(toLatLng)}
-          strokeColor={palette.light[light]}
-          strokeWidth={6}
-          tappable={false}
-          zIndex={2}
-        />
-      )),
-    [lines, palette],
+      drawing.layers.flatMap(({ light, lines }, layer) =>
+        lines.map((line, index) => (
+          <Polyline
+            key={`${light} ${index}`}
+            coordinates={line.map(toLatLng)}
+            strokeColor={palette.light[light]}
+            strokeWidth={LINE_WIDTH}
+            lineCap="butt"
+            tappable={false}
+            zIndex={2 + layer}
+          />
+        )),
+      ),
+    [drawing, palette],
   );
 
   const tap = ({ nativeEvent: { coordinate } }: { nativeEvent: { coordinate: LatLng } }): void =>
-    onTap({ lat: coordinate.latitude, lng: coordinate.longitude });
+    onTap(toSpot({ lat: coordinate.latitude, lng: coordinate.longitude }, fit.centre.x));
 
   return (
     <MapView
+      ref={map}
       provider={PROVIDER_GOOGLE}
       accessibilityLabel={t("map.description")}
       style={StyleSheet.absoluteFill}
@@ -56,23 +65,34 @@ export function GoogleRouteMap({ lines, pins, highlight, onTap }: MapProps): Rea
       rotateEnabled={false}
       pitchEnabled={false}
       toolbarEnabled={false}
+      onMapReady={showAll}
+      onLayout={showAll}
+      onRegionChangeComplete={({ longitudeDelta }) => longitudeDelta > 0 && onZoom(longitudeDelta / size.width)}
       onPress={tap}
       onPoiClick={tap}
     >
-      {route}
-      {pins.map(({ kind, title, position }, index) => (
+      {pins.map((pin, index) => (
         <Marker
           key={index}
-          coordinate={toLatLng(position)}
-          title={title}
-          description={kind === "stop" ? t("home.stop", { number: index }) : t(`map.${kind}`)}
-          pinColor={PIN_COLOURS[kind]}
-        />
+          coordinate={toLatLng(pin.spot)}
+          title={pin.title}
+          anchor={{ x: 0.5 - pinOffset(pin) / PIN_SIZE, y: 0.5 }}
+        >
+          <PinBadge pin={pin} />
+        </Marker>
       ))}
-      {/* Last, because Android overwrites a child that is added in the middle. */}
-      {highlight && (
-        <Polyline coordinates={highlight.map(toLatLng)} strokeColor={palette.accent} strokeWidth={14} zIndex={1} />
-      )}
+      {/* Android overwrites a child that is added in the middle, so a new drawing replaces all that follows the pins. */}
+      <Fragment key={drawing.degPerPoint}>
+        {route}
+        {highlight && (
+          <Polyline
+            coordinates={highlight.map(toLatLng)}
+            strokeColor={palette.accent}
+            strokeWidth={3 * LINE_WIDTH}
+            zIndex={1}
+          />
+        )}
+      </Fragment>
     </MapView>
   );
 }

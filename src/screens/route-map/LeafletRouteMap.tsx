@@ -1,89 +1,108 @@
 import "leaflet/dist/leaflet.css";
-import type { LatLngTuple } from "leaflet";
+import { divIcon, type DivIcon, type LatLngTuple } from "leaflet";
 import { useMemo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { CircleMarker, MapContainer, Pane, Polyline, Tooltip, useMapEvent, ZoomControl } from "react-leaflet";
-import { LIGHTS } from "@/components/LightStrip";
-import { usePalette } from "@/theme/palette";
-import type { Position } from "@/types/trip";
-import { boundsOf, unwrapLng, type MapPin, type MapProps } from "./drawing";
-import { pinLook } from "./pinLook";
+import { MapContainer, Marker, Pane, Polyline, useMapEvents, ZoomControl } from "react-leaflet";
+import { usePalette, type Palette } from "@/theme/palette";
+import { LINE_WIDTH, toPosition, toSpot, type Spot } from "./drawing";
+import type { MapPin, MapProps } from "./mapParts";
+import { PIN_SIZE, pinLook, pinOffset } from "./PinBadge";
 
 /** Leaflet's own lines lie at 400. */
 const UNDER_THE_ROUTE = { zIndex: 390 };
+/** At zoom 0 the world is 256 points wide. */
+const DEG_PER_POINT_AT_0 = 360 / 256;
 
-const toTuple = ({ lat, lng }: Position, pins: MapPin[]): LatLngTuple => [lat, unwrapLng(lng, pins)];
+function toTuple(spot: Spot): LatLngTuple {
+  const { lat, lng } = toPosition(spot);
+  return [lat, lng];
+}
 
-function Taps({ onTap }: Pick<MapProps, "onTap">): null {
-  useMapEvent("click", ({ latlng }) => onTap(latlng));
+function iconOf(pin: MapPin, palette: Palette): DivIcon {
+  const badge = Object.assign(document.createElement("div"), { textContent: pin.mark });
+  const inner = `${PIN_SIZE - 4}px`;
+  const shape = {
+    width: inner,
+    font: `700 12px/${inner} system-ui`,
+    textAlign: "center",
+    border: "2px solid",
+    borderRadius: "50%",
+  };
+  Object.assign(badge.style, shape, pinLook(pin, palette));
+  return divIcon({
+    html: badge,
+    className: "route-pin",
+    iconSize: [PIN_SIZE, PIN_SIZE],
+    iconAnchor: [PIN_SIZE / 2 - pinOffset(pin), PIN_SIZE / 2],
+  });
+}
+
+function Events({ fit, onTap, onZoom }: Pick<MapProps, "fit" | "onTap" | "onZoom">): null {
+  const map = useMapEvents({
+    click: ({ latlng }) => onTap(toSpot(latlng, fit.centre.x)),
+    zoomend: () => onZoom(DEG_PER_POINT_AT_0 / 2 ** map.getZoom()),
+  });
   return null;
 }
 
 /** It has no tile layer, so it asks no host for anything. */
-export function LeafletRouteMap({ lines, pins, highlight, onTap }: MapProps): ReactElement {
+export function LeafletRouteMap({ fit, drawing, pins, highlight, onTap, onZoom }: MapProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
-  const { south, west, north, east } = useMemo(() => boundsOf({ lines, pins }), [lines, pins]);
 
   // Square ends, or on a winding road the colour drawn last would spread over the others.
   const route = useMemo(
     () =>
-      LIGHTS.map((light) => {
-        const positions = lines.flatMap((line) =>
-          line.light === light ? [line.points.map((point) => toTuple(point, pins))] : [],
-        );
-        return (
-          positions.length > 0 && (
-            <Polyline
-              key={light}
-              positions={positions}
-              pathOptions={{ color: palette.light[light], weight: 6, lineCap: "butt" }}
-            />
-          )
-        );
-      }),
-    [lines, pins, palette],
+      drawing.layers.map(({ light, lines }) => (
+        // A new key for each scale, as Leaflet paints lines in the order in which they were added.
+        <Polyline
+          key={`${light} ${drawing.degPerPoint}`}
+          positions={lines.map((line) => line.map(toTuple))}
+          smoothFactor={0}
+          interactive={false}
+          pathOptions={{ color: palette.light[light], weight: LINE_WIDTH, lineCap: "butt" }}
+        />
+      )),
+    [drawing, palette],
+  );
+  const markers = useMemo(
+    () =>
+      pins.map((pin, index) => (
+        <Marker
+          key={index}
+          position={toTuple(pin.spot)}
+          icon={iconOf(pin, palette)}
+          interactive={false}
+          keyboard={false}
+        />
+      )),
+    [pins, palette],
   );
 
   return (
-    <div role="region" aria-label={t("map.description")} style={{ position: "absolute", inset: 0 }}>
+    <div role="region" aria-label={t("map.description")} style={{ position: "absolute", inset: 0, zIndex: 0 }}>
       <MapContainer
-        bounds={[
-          [south, west],
-          [north, east],
-        ]}
-        boundsOptions={{ padding: [64, 56] }}
-        zoomSnap={0.25}
+        center={toTuple(fit.centre)}
+        zoom={Math.log2(DEG_PER_POINT_AT_0 / fit.degPerPoint)}
+        zoomSnap={0}
         maxZoom={18}
         zoomControl={false}
         attributionControl={false}
         style={{ height: "100%", background: "none" }}
       >
         <ZoomControl zoomInTitle={t("map.zoomIn")} zoomOutTitle={t("map.zoomOut")} />
-        <Taps onTap={onTap} />
+        <Events {...{ fit, onTap, onZoom }} />
         <Pane name="highlight" style={UNDER_THE_ROUTE}>
           {highlight && (
             <Polyline
-              positions={highlight.map((point) => toTuple(point, pins))}
-              pathOptions={{ color: palette.accent, weight: 16 }}
+              positions={highlight.map(toTuple)}
+              interactive={false}
+              pathOptions={{ color: palette.accent, weight: 3 * LINE_WIDTH }}
             />
           )}
         </Pane>
         {route}
-        {pins.map(({ kind, title, position }, index) => {
-          const { radius, fill, stroke } = pinLook(kind, palette);
-          // The label points away from the middle, so that it hides less of the route.
-          const isLow = position.lat < (south + north) / 2;
-          const pathOptions = { color: stroke, weight: 3, fillColor: fill, fillOpacity: 1 };
-          return (
-            <CircleMarker key={index} center={toTuple(position, pins)} radius={radius} pathOptions={pathOptions}>
-              {/* As a React child the name stays text; Leaflet would read a string as HTML. */}
-              <Tooltip permanent={kind !== "stop"} direction={isLow ? "bottom" : "top"} offset={[0, isLow ? 8 : -8]}>
-                <span>{title}</span>
-              </Tooltip>
-            </CircleMarker>
-          );
-        })}
+        {markers}
       </MapContainer>
     </div>
   );

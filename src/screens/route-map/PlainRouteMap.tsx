@@ -1,94 +1,69 @@
-import { useMemo, useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet, View } from "react-native";
-import Svg, { Circle, Path } from "react-native-svg";
-import { LIGHTS } from "@/components/LightStrip";
-import { RAD } from "@/lib";
+import Svg, { Path } from "react-native-svg";
 import { usePalette } from "@/theme/palette";
-import type { Position } from "@/types/trip";
-import { boundsOf, unwrapLng, type MapProps } from "./drawing";
-import { pinLook } from "./pinLook";
+import { LINE_WIDTH, type Spot } from "./drawing";
+import type { MapProps } from "./mapParts";
+import { PIN_SIZE, PinBadge, pinOffset } from "./PinBadge";
 
-const MARGIN = 28;
-const ROUND = { fill: "none", strokeLinecap: "round", strokeLinejoin: "round" } as const;
-
-/** The route on a blank ground, north up, for a phone with no map key. */
-export function PlainRouteMap({ lines, pins, highlight, onTap }: MapProps): ReactElement {
+/** The route on a blank ground, north up, for a phone that has no Google map. */
+export function PlainRouteMap({
+  size,
+  fit: { centre, degPerPoint },
+  drawing,
+  pins,
+  highlight,
+  onTap,
+}: MapProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
-  const [{ width, height }, setSize] = useState({ width: 320, height: 320 });
-
-  const { toScreen, toPosition, pathOf, paths } = useMemo(() => {
-    const { south, north, west, east } = boundsOf({ lines, pins });
-    const [midLat, midLng] = [(south + north) / 2, (west + east) / 2];
-    const narrowing = Math.cos(midLat * RAD);
-    const scale = Math.min(
-      (width - 2 * MARGIN) / ((east - west) * narrowing),
-      (height - 2 * MARGIN) / (north - south),
-      1e6,
-    );
-    const project = ({ lat, lng }: Position): [number, number] => [
-      Math.round((width / 2 + (unwrapLng(lng, pins) - midLng) * narrowing * scale) * 10) / 10,
-      Math.round((height / 2 - (lat - midLat) * scale) * 10) / 10,
-    ];
-    const trace = (points: Position[]): string => `M${points.map(project).join("L")}`;
-    return {
-      toScreen: project,
-      toPosition: (x: number, y: number): Position => ({
-        lat: midLat - (y - height / 2) / scale,
-        lng: midLng + (x - width / 2) / scale / narrowing,
-      }),
-      pathOf: trace,
-      paths: LIGHTS.map((light) => ({
-        light,
-        d: lines.flatMap((line) => (line.light === light ? trace(line.points) : [])).join(""),
-      })),
-    };
-  }, [lines, pins, width, height]);
+  const toScreen = ({ x, y }: Spot): [number, number] => [
+    +(size.width / 2 + (x - centre.x) / degPerPoint).toFixed(1),
+    +(size.height / 2 - (y - centre.y) / degPerPoint).toFixed(1),
+  ];
+  const pathOf = (line: Spot[]): string => `M${line.map(toScreen).join("L")}`;
 
   return (
     <Pressable
       role="img"
       aria-label={t("map.description")}
       style={StyleSheet.absoluteFill}
-      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
-      onPress={({ nativeEvent }) => onTap(toPosition(nativeEvent.locationX, nativeEvent.locationY))}
+      onPress={({ nativeEvent: { locationX, locationY } }) =>
+        onTap({
+          x: centre.x + (locationX - size.width / 2) * degPerPoint,
+          y: centre.y - (locationY - size.height / 2) * degPerPoint,
+        })
+      }
     >
       {/* A tap's position is measured in the view that it lands on, which must be the whole map. */}
       <View pointerEvents="none">
-        <Svg width={width} height={height}>
-          {highlight && <Path d={pathOf(highlight)} stroke={palette.accent} strokeWidth={14} {...ROUND} />}
-          {paths.map(
-            ({ light, d }) =>
-              d !== "" && (
-                <Path
-                  key={light}
-                  testID={`line-${light}`}
-                  d={d}
-                  stroke={palette.light[light]}
-                  strokeWidth={6}
-                  {...ROUND}
-                  strokeLinecap="butt"
-                />
-              ),
+        <Svg {...size} fill="none" strokeLinejoin="round">
+          {highlight && (
+            <Path d={pathOf(highlight)} stroke={palette.accent} strokeWidth={3 * LINE_WIDTH} strokeLinecap="round" />
           )}
-          {pins.map(({ kind, position }, index) => {
-            const [cx, cy] = toScreen(position);
-            const { radius, fill, stroke } = pinLook(kind, palette);
-            return (
-              <Circle
-                key={index}
-                testID={`pin-${kind}`}
-                cx={cx}
-                cy={cy}
-                r={radius}
-                fill={fill}
-                stroke={stroke}
-                strokeWidth={3}
-              />
-            );
-          })}
+          {drawing.layers.map(({ light, lines }) => (
+            <Path
+              key={light}
+              testID={`line-${light}`}
+              d={lines.map(pathOf).join("")}
+              stroke={palette.light[light]}
+              strokeWidth={LINE_WIDTH}
+            />
+          ))}
         </Svg>
+        {pins.map((pin, index) => {
+          const [x, y] = toScreen(pin.spot);
+          return (
+            <View
+              key={index}
+              testID={`pin-${pin.kind}`}
+              style={{ position: "absolute", left: x - PIN_SIZE / 2 + pinOffset(pin), top: y - PIN_SIZE / 2 }}
+            >
+              <PinBadge pin={pin} />
+            </View>
+          );
+        })}
       </View>
     </Pressable>
   );

@@ -6,17 +6,12 @@ import { Page } from "@/components/Page";
 import { Panel } from "@/components/Panel";
 import { Words } from "@/components/Words";
 import { LANGUAGE_CODES, LANGUAGES } from "@/i18n/languages";
-import { notify } from "@/state/notify";
 import { choose, usePreference } from "@/state/preferences";
 import { forgetAllTrips } from "@/state/recents";
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
   const languages = LANGUAGE_CODES.map((value) => ({ value, label: LANGUAGES[value].name }));
-
-  async function clear(): Promise<void> {
-    if (await forgetAllTrips()) notify(t("settings.cleared"));
-  }
 
   return (
     <Page>
@@ -50,7 +45,7 @@ export function SettingsScreen(): ReactElement {
       </Panel>
       <Panel label={t("settings.data")}>
         <Words>{t("settings.privacy")}</Words>
-        <ActionButton icon="bin" label={t("settings.clear")} onPress={() => void clear()} />
+        <ActionButton icon="bin" label={t("settings.clear")} onPress={() => void forgetAllTrips()} />
       </Panel>
     </Page>
   );

@@ -3,11 +3,12 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { LightStrip } from "@/components/LightStrip";
 import { LineIcon } from "@/components/LineIcon";
+import { Remark } from "@/components/Remark";
 import { Tap } from "@/components/Tap";
 import { Words } from "@/components/Words";
 import { DOT } from "@/i18n/phrases";
 import { usePhrases } from "@/state/wording";
-import { CARD_PADDING } from "@/theme/metrics";
+import { CARD_PADDING, SPACE } from "@/theme/metrics";
 import { usePalette } from "@/theme/palette";
 import type { Clock } from "@/time/clock";
 import { nearestMinuteMs } from "@/time/zones";
@@ -30,6 +31,26 @@ export function TimelineEntry({ row, clock, onToggle }: Props): ReactElement {
         <Words look="strong" role="heading">
           {say.between(row.leg.from, row.leg.to)}
         </Words>
+      </View>
+    );
+  }
+
+  if (row.kind === "wait" || row.kind === "reversal") {
+    const isWait = row.kind === "wait";
+    return (
+      <View testID={`${row.kind}-row`} style={[styles.leg, { backgroundColor: palette.card }]}>
+        <Remark icon={isWait ? "pause" : "returnTrip"}>
+          <Words look="strong">
+            {isWait
+              ? t("wait.label", { place: say.name(row.place) })
+              : t("timeline.reversal", { time: clock.time(row.atMs) })}
+          </Words>
+          {isWait && (
+            <Words look="small" tone="faintInk">
+              {[say.period(clock, row.startMs, row.endMs), say.duration((row.endMs - row.startMs) / 1000)].join(DOT)}
+            </Words>
+          )}
+        </Remark>
       </View>
     );
   }
@@ -70,10 +91,10 @@ export function TimelineEntry({ row, clock, onToggle }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", gap: 12, paddingHorizontal: CARD_PADDING },
-  leg: { paddingHorizontal: CARD_PADDING, paddingTop: 16, paddingBottom: 8 },
-  bar: { width: 20, alignSelf: "stretch", marginVertical: 2 },
-  thinBar: { width: 8, alignSelf: "stretch", marginHorizontal: 6, marginVertical: 1 },
-  texts: { flex: 1, paddingVertical: 8 },
-  segment: { paddingVertical: 4 },
+  row: { flexDirection: "row", alignItems: "center", gap: SPACE.cosy, paddingHorizontal: CARD_PADDING },
+  leg: { paddingHorizontal: CARD_PADDING, paddingTop: SPACE.roomy, paddingBottom: SPACE.snug },
+  bar: { width: 20, alignSelf: "stretch", marginVertical: SPACE.hair },
+  thinBar: { width: 8, alignSelf: "stretch", marginHorizontal: SPACE.snug - SPACE.hair, marginVertical: SPACE.hair },
+  texts: { flex: 1, paddingVertical: SPACE.snug },
+  segment: { paddingVertical: SPACE.tight },
 });

@@ -2,16 +2,17 @@ import { useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
 import { ApproximateNotice } from "@/components/ApproximateNotice";
-import { LightLegend, LIGHTS } from "@/components/LightStrip";
+import { LightLegend } from "@/components/LightStrip";
 import { Ground, useColumn } from "@/components/Page";
 import { Remark } from "@/components/Remark";
 import { WithRoute } from "@/components/WithRoute";
 import { Words } from "@/components/Words";
 import { DOT } from "@/i18n/phrases";
+import { lightOf } from "@/lib";
 import { tripFor, type Trip } from "@/state/answer";
 import { useDaylight } from "@/state/daylight";
 import { usePhrases, useTripClock } from "@/state/wording";
-import { CARD_PADDING, CARD_RADIUS } from "@/theme/metrics";
+import { CARD_PADDING, CARD_RADIUS, SPACE } from "@/theme/metrics";
 import { usePalette } from "@/theme/palette";
 import { isOnDeviceTime } from "@/time/zones";
 import type { ScreenProps } from "@/types/screens";
@@ -26,7 +27,7 @@ function Timeline({ trip }: { trip: Trip }): ReactElement {
   const clock = useTripClock(trip.request);
   const [openKeys, setOpenKeys] = useState<string[]>([]);
   const legs = useMemo(() => trip.legs.map((leg) => ({ leg, stints: stintsOf(leg) })), [trip]);
-  const rows = useMemo(() => timelineRows(legs, openKeys), [legs, openKeys]);
+  const rows = useMemo(() => timelineRows(legs, trip.reversalsMs, openKeys), [legs, trip, openKeys]);
   const toggle = (key: string): void =>
     setOpenKeys(openKeys.includes(key) ? openKeys.filter((other) => other !== key) : [...openKeys, key]);
 
@@ -67,7 +68,12 @@ function Edge({ trip, end }: { trip: Trip; end: "leaves" | "arrives" }): ReactEl
     <View style={[styles.edge, isStart ? styles.top : styles.bottom, { backgroundColor: card }]}>
       {isStart && trip.approximate && <ApproximateNotice />}
       <Remark icon={isStart ? trip.vehicle : "flag"}>
-        <Words look="strong">{t(`timeline.${end}`, { place: say.name(place), time: clock.time(atMs) })}</Words>
+        <Words look="strong">
+          {t(`timeline.${!isStart && trip.request.tripSec === undefined ? "arrivesAbout" : end}`, {
+            place: say.name(place),
+            time: clock.time(atMs),
+          })}
+        </Words>
         <Words look="small" tone="faintInk">
           {events.join(DOT)}
         </Words>
@@ -77,13 +83,13 @@ function Edge({ trip, end }: { trip: Trip; end: "leaves" | "arrives" }): ReactEl
           </Words>
         )}
       </Remark>
-      {!isStart && <LightLegend lights={LIGHTS} />}
+      {!isStart && <LightLegend shown={trip.segments.map(lightOf)} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  edge: { padding: CARD_PADDING, gap: 12 },
+  edge: { padding: CARD_PADDING, gap: SPACE.cosy },
   top: { borderTopLeftRadius: CARD_RADIUS, borderTopRightRadius: CARD_RADIUS },
   bottom: { borderBottomLeftRadius: CARD_RADIUS, borderBottomRightRadius: CARD_RADIUS },
 });

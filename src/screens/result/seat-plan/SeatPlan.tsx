@@ -1,110 +1,106 @@
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, Text, View } from "react-native";
 import Svg from "react-native-svg";
 import { Direction } from "@/components/Direction";
-import { Tap } from "@/components/Tap";
-import { Words } from "@/components/Words";
-import type { Advice, RatedSeat, SeatId } from "@/lib";
+import { bandAt, type Advice } from "@/lib";
+import type { Trip } from "@/state/answer";
 import { usePhrases } from "@/state/wording";
+import { SPACE } from "@/theme/metrics";
 import { usePalette } from "@/theme/palette";
-import type { Side, Vehicle } from "@/types/trip";
-import { PLAN_HEIGHT, PLAN_WIDTH, SEAT_BOXES, SEAT_WIDTH, SUN_RADIUS, sunSpot } from "./layouts";
-import { PlanLegend } from "./PlanLegend";
-import { PlanSun, SeatRing, SeatRows } from "./PlanMarks";
-import { VEHICLE_BODIES } from "./VehicleBodies";
+import type { Segment, Side } from "@/types/trip";
+import { BODY_LENGTH, PLAN_MARGIN, PLAN_WIDTH, SEAT_BOXES, sunSpot } from "./layouts";
+import { Chairs, PlanSun, SeatMark } from "./PlanMarks";
+import { VehicleBody } from "./VehicleBody";
+
+const LENGTHWISE_DEG = 15;
 
 function sunOrigin(anglesDeg: number[]): Side | "both" | "ahead" | "behind" {
+  const [angleDeg] = anglesDeg;
   if (anglesDeg.length > 1) return "both";
-  if (anglesDeg[0] % 180 === 0) return anglesDeg[0] === 0 ? "ahead" : "behind";
-  return anglesDeg[0] < 0 ? "left" : "right";
+  if (Math.abs(angleDeg) <= LENGTHWISE_DEG) return "ahead";
+  if (Math.abs(angleDeg) >= 180 - LENGTHWISE_DEG) return "behind";
+  return angleDeg < 0 ? "left" : "right";
 }
 
+/** The whole trip's sun on each seat or, given a `moment`, the sun just then. */
 export function SeatPlan({
-  vehicle,
+  trip,
   advice,
-  approximate,
+  moment,
 }: {
-  vehicle: Vehicle;
+  trip: Trip;
   advice: Advice;
-  approximate: boolean;
+  moment: Segment | null;
 }): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const say = usePhrases();
-  const [tappedId, setTappedId] = useState<SeatId | null>(null);
-  const { seats, marked, sunAnglesDeg, driverSide } = advice;
-  const tapped = seats.find((seat) => seat.id === tappedId);
-  const Body = VEHICLE_BODIES[vehicle];
-  const boxOf = SEAT_BOXES[vehicle];
+  const { vehicle, approximate } = trip;
+  const { marked, twin, driverSide } = advice;
+  const inBands = approximate || moment !== null;
+  const height = BODY_LENGTH[vehicle] + 2 * PLAN_MARGIN;
 
-  const origin = sunAnglesDeg.length > 0 ? sunOrigin(sunAnglesDeg) : null;
-  const sunSide = origin === "right" ? "right" : "left";
-  const suns = sunAnglesDeg.map((angleDeg) => ({ angleDeg, ...sunSpot(vehicle, angleDeg) }));
-  const top = Math.min(0, ...suns.map(({ y }) => y - SUN_RADIUS));
-  const height = Math.max(PLAN_HEIGHT[vehicle], ...suns.map(({ y }) => y + SUN_RADIUS)) - top;
-
-  // A straight line knows too little of the real way for minutes to mean much.
-  const describe = ({ id, band, sunMin }: RatedSeat): string =>
-    t("plan.seatDetail", {
-      seat: t(`seat.${id}`),
-      detail: approximate
-        ? t(`plan.band.${band}`)
-        : t("plan.about", { duration: say.duration(Math.round(sunMin) * 60) }),
-    });
+  const seats = advice.seats.map((seat) => ({
+    ...seat,
+    box: SEAT_BOXES[vehicle](seat),
+    band: moment ? bandAt(vehicle, seat.id)(moment) : seat.band,
+  }));
+  const anglesDeg = !moment ? advice.sunAnglesDeg : moment.sunlitSec > 0 ? [moment.relAngleDeg] : [];
   const description = [
     t("plan.description", { vehicle: t(`vehicle.${vehicle}`) }),
-    origin && t(`plan.sunFrom.${origin}`),
-    marked && t("plan.seatDetail", { seat: t("plan.yourSeat"), detail: t(`seat.${marked.id}`) }),
+    anglesDeg.length > 0 && t(`plan.sunFrom.${sunOrigin(anglesDeg)}`),
   ];
 
   return (
-    <View style={styles.whole}>
-      <Words look="signpost" tone="faintInk" centred aria-hidden>
-        {t("plan.front")}
-      </Words>
-      <Direction physical testID="seat-plan" style={[styles.plan, { height }]}>
-        <View accessible role="img" aria-label={description.filter(Boolean).join(" ")}>
-          <Svg width={PLAN_WIDTH} height={height} viewBox={`0 ${top} ${PLAN_WIDTH} ${height}`}>
-            <Body driverSide={driverSide} />
-            {suns.map((sun) => (
-              <PlanSun key={sun.angleDeg} {...sun} color={palette.light[sun.angleDeg % 180 > 0 ? "right" : "left"]} />
-            ))}
-            {seats.map((seat) => (
-              <SeatRows
-                key={seat.id}
-                box={boxOf(seat)}
-                band={seat.band}
-                sunSide={origin === "both" ? (seat.side ?? sunSide) : sunSide}
-              />
-            ))}
-            {tapped && tapped !== marked && <SeatRing box={boxOf(tapped)} marked={false} />}
-            {marked && <SeatRing box={boxOf(marked)} marked />}
-          </Svg>
-        </View>
-        {seats.map((seat) => {
-          const box = boxOf(seat);
+    <Direction physical testID="seat-plan" style={[styles.plan, { height }]}>
+      <View accessible role="img" aria-label={description.filter(Boolean).join(" ")}>
+        <Svg width={PLAN_WIDTH} height={height} viewBox={`0 ${-PLAN_MARGIN} ${PLAN_WIDTH} ${height}`}>
+          <VehicleBody vehicle={vehicle} driverSide={driverSide} />
+          {anglesDeg.map((angleDeg, index) => (
+            <PlanSun key={index} angleDeg={angleDeg} {...sunSpot(vehicle, angleDeg)} />
+          ))}
+          <Chairs seats={seats} withIcons={inBands} />
+          {[marked, twin].map((seat) => seat && <SeatMark key={seat.id} box={SEAT_BOXES[vehicle](seat)} />)}
+        </Svg>
+      </View>
+      {marked &&
+        seats.map((seat) => {
+          const { x, y, width, rowHeight, rows } = seat.box;
+          const detail = t("plan.seatDetail", { seat: t(`seat.${seat.id}`), detail: say.seatSun(seat, inBands) });
+          const isMarked = seat.id === marked.id || seat.id === twin?.id;
+          const look = rows > 1 ? SMALL : LARGE;
+          // The figures are part of a drawing, so they do not grow with the reader's text size. Their labels say the same.
           return (
-            <Tap
+            <Text
               key={seat.id}
-              testID={seat === marked ? "marked-seat" : undefined}
-              aria-label={describe(seat)}
-              onPress={() => setTappedId(seat.id)}
-              style={[styles.target, { left: box.x, top: box.y - top, height: box.height }]}
-            />
+              accessible
+              role="img"
+              allowFontScaling={false}
+              testID={seat.id === marked.id ? "marked-seat" : "seat"}
+              aria-label={isMarked ? `${detail}. ${t("plan.yourSeat")}` : detail}
+              style={[
+                look.figure,
+                { left: x, top: PLAN_MARGIN + y + (rows * rowHeight) / 2, width, color: palette.band[seat.band].ink },
+              ]}
+            >
+              {!inBands && t("units.number", { value: Math.round(seat.sunMin), useGrouping: false })}
+              {!inBands && <Text style={look.unit}>{`\n${t("units.min")}`}</Text>}
+            </Text>
           );
         })}
-      </Direction>
-      <Words look="small" tone={tapped ? "ink" : "faintInk"} centred aria-live="polite">
-        {tapped ? describe(tapped) : t("plan.tapSeat")}
-      </Words>
-      <PlanLegend vehicle={vehicle} advice={advice} sunSide={sunSide} />
-    </View>
+    </Direction>
   );
 }
 
-const styles = StyleSheet.create({
-  whole: { gap: 4 },
-  plan: { width: PLAN_WIDTH, alignSelf: "center" },
-  target: { position: "absolute", width: SEAT_WIDTH },
+const LINES = { position: "absolute", fontWeight: "700", textAlign: "center" } as const;
+const SMALL = StyleSheet.create({
+  figure: { ...LINES, height: 24, marginTop: -SPACE.cosy, fontSize: 13, lineHeight: 12 },
+  unit: { fontSize: 9, lineHeight: 10, fontWeight: "400" },
 });
+const LARGE = StyleSheet.create({
+  figure: { ...LINES, height: 32, marginTop: -SPACE.roomy, fontSize: 17, lineHeight: 17 },
+  unit: { fontSize: 11, lineHeight: 13, fontWeight: "400" },
+});
+
+const styles = StyleSheet.create({ plan: { width: PLAN_WIDTH, alignSelf: "center" } });

@@ -1,14 +1,15 @@
-import { useRef, useState, type ReactElement } from "react";
+import { useRef, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { ActionButton } from "@/components/ActionButton";
 import { Sheet } from "@/components/Sheet";
+import { useSingleTap } from "@/components/useSingleTap";
 import type { Advice } from "@/lib";
 import type { ShareOutcome } from "@/services/shareOutcome";
 import { shareImage, shareText } from "@/services/sharing";
 import type { Trip } from "@/state/answer";
 import { notify } from "@/state/notify";
-import { CARD_RADIUS } from "@/theme/metrics";
+import { CARD_RADIUS, SPACE } from "@/theme/metrics";
 import { TripCard } from "./TripCard";
 import { useSharedTexts } from "./useSharedTexts";
 
@@ -31,14 +32,14 @@ function ShareChoices({ trip, advice }: Shared): ReactElement {
   const { t } = useTranslation();
   const texts = useSharedTexts(trip, advice);
   const card = useRef<View>(null);
-  const [busy, setBusy] = useState(false);
 
-  async function send(share: () => Promise<ShareOutcome>): Promise<void> {
-    setBusy(true);
-    const outcome = await share().catch(() => "failed" as const);
-    setBusy(false);
+  async function send(share: Promise<ShareOutcome>): Promise<void> {
+    const outcome = await share.catch(() => "failed" as const);
     if (outcome !== "done") notify(t(`share.${outcome}`));
   }
+  // Neither is disabled to wait, because on iOS a share that is cancelled may never settle.
+  const sendText = useSingleTap(() => void send(shareText(texts.whole)));
+  const sendImage = useSingleTap(() => void send(shareImage(card.current!)));
 
   return (
     <>
@@ -46,20 +47,8 @@ function ShareChoices({ trip, advice }: Shared): ReactElement {
         <TripCard ref={card} trip={trip} texts={texts} />
       </ScrollView>
       <View style={styles.choices}>
-        <ActionButton
-          icon="text"
-          label={t("share.text")}
-          disabled={busy}
-          onPress={() => void send(() => shareText(texts.whole))}
-          style={styles.choice}
-        />
-        <ActionButton
-          icon="image"
-          label={t("share.image")}
-          disabled={busy}
-          onPress={() => void send(() => shareImage(card.current!))}
-          style={styles.choice}
-        />
+        <ActionButton icon="text" label={t("share.text")} onPress={sendText} style={styles.choice} />
+        <ActionButton icon="image" label={t("share.image")} onPress={sendImage} style={styles.choice} />
       </View>
     </>
   );
@@ -67,6 +56,6 @@ function ShareChoices({ trip, advice }: Shared): ReactElement {
 
 const styles = StyleSheet.create({
   preview: { flexGrow: 0, borderRadius: CARD_RADIUS },
-  choices: { flexDirection: "row", flexWrap: "wrap", gap: 8, marginTop: 4 },
+  choices: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.snug, marginTop: SPACE.tight },
   choice: { flexGrow: 1, minWidth: "48%" },
 });

@@ -3,13 +3,14 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { ApproximateNotice } from "@/components/ApproximateNotice";
 import { Direction } from "@/components/Direction";
-import { LightLegend, LIGHTS, LightStrip } from "@/components/LightStrip";
+import { LightLegend, LightStrip } from "@/components/LightStrip";
 import { Words } from "@/components/Words";
 import { joinIntoRuns } from "@/lib";
 import type { Trip } from "@/state/answer";
 import { useTripClock } from "@/state/wording";
-import { SCREEN_MARGIN } from "@/theme/metrics";
+import { SCREEN_MARGIN, SPACE } from "@/theme/metrics";
 import { usePalette } from "@/theme/palette";
+import { MovesBlock } from "../MovesBlock";
 import type { SharedTexts } from "./useSharedTexts";
 
 /** The card that the rider sees is the one that is captured. */
@@ -29,10 +30,10 @@ export function TripCard({ trip, texts, ref }: { trip: Trip; texts: SharedTexts;
       </View>
       <View>
         <Words look="headline">{texts.headline}</Words>
-        {texts.details.map((line, index) => (
-          <Words key={index}>{line}</Words>
-        ))}
+        <Words>{texts.details.join("\n")}</Words>
       </View>
+      {texts.moves && <MovesBlock {...texts.moves} />}
+      {texts.legs.length > 0 && <Words look="small">{texts.legs.join("\n")}</Words>}
       {trip.approximate && <ApproximateNotice />}
       <Direction physical>
         <LightStrip runs={runs} style={styles.strip} />
@@ -41,7 +42,7 @@ export function TripCard({ trip, texts, ref }: { trip: Trip; texts: SharedTexts;
           <Words look="small">{clock.time(trip.arrivalMs)}</Words>
         </View>
       </Direction>
-      <LightLegend lights={LIGHTS.filter((light) => runs.some((run) => run.light === light))} />
+      <LightLegend shown={runs.map(({ light }) => light)} />
       <Words look="small" tone="faintInk">
         {[...texts.footnotes, t("app.credit")].join(" ")}
       </Words>
@@ -53,7 +54,7 @@ export function TripCard({ trip, texts, ref }: { trip: Trip; texts: SharedTexts;
 }
 
 const styles = StyleSheet.create({
-  card: { padding: SCREEN_MARGIN, gap: 12 },
-  strip: { height: 20, marginBottom: 4 },
-  ends: { flexDirection: "row", justifyContent: "space-between", gap: 12 },
+  card: { padding: SCREEN_MARGIN, gap: SPACE.cosy },
+  strip: { height: 20, marginBottom: SPACE.tight },
+  ends: { flexDirection: "row", justifyContent: "space-between", gap: SPACE.cosy },
 });

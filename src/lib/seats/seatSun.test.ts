@@ -1,6 +1,6 @@
 import { fixedSun } from "../testing/trips";
 import { CABINS } from "./cabins";
-import { sunPerSeat } from "./rays";
+import { sunPerSeat } from "./seatSun";
 
 // One point, 1 m up in the middle of a 2 m cube, so each wall and the roof are 1 m away.
 const CUBE = {
