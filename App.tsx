@@ -5,6 +5,7 @@ import { ErrorBoundary } from "react-error-boundary";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Direction } from "@/components/Direction";
 import { GestureRoot } from "@/components/GestureRoot";
+import { Surroundings } from "@/components/Surroundings";
 import { Toasts } from "@/components/Toasts";
 import { CrashScreen } from "@/navigation/CrashScreen";
 import { ScreenStack } from "@/navigation/ScreenStack";
@@ -21,6 +22,14 @@ function startAfresh(): void {
 }
 
 export default function App(): ReactElement {
+  return (
+    <Surroundings>
+      <Root />
+    </Surroundings>
+  );
+}
+
+function Root(): ReactElement {
   const { ground } = usePalette();
   const [restored, setRestored] = useState(false);
   useEffect(() => void restoreStores().then(() => setRestored(true)), []);

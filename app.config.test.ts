@@ -1,4 +1,7 @@
-import { execFileSync } from "node:child_process";
+import { execFileSync, spawnSync } from "node:child_process";
+import { mkdtempSync, rmSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
 
 const QUIET = { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", EXPO_NO_DOTENV: "1" };
 const UNSET = { RELAY_URL: "", GOOGLE_MAPS_ANDROID_KEY: "", GOOGLE_MAPS_IOS_KEY: "" };
@@ -18,16 +21,45 @@ function introspect(env = {}) {
 let plain;
 beforeAll(() => void (plain = introspect()));
 
-test("location while in use is the only permission that asks", () => {
+test("the permissions are location while in use, and the two texts that Apple requires", () => {
   const kept = plain.manifest["uses-permission"].filter(({ $ }) => $["tools:node"] !== "remove");
   expect(kept.map(({ $ }) => $["android:name"].replace("android.permission.", "")).sort()).toEqual([
     "ACCESS_COARSE_LOCATION",
     "ACCESS_FINE_LOCATION",
     "INTERNET",
   ]);
-  expect(Object.keys(plain.infoPlist).filter((key) => /UsageDescription|UIBackgroundModes/.test(key))).toEqual([
-    "NSLocationWhenInUseUsageDescription",
-  ]);
+  expect(
+    Object.keys(plain.infoPlist)
+      .filter((key) => /UsageDescription|UIBackgroundModes/.test(key))
+      .sort(),
+  ).toEqual(["NSLocationWhenInUseUsageDescription", "NSMotionUsageDescription", "NSPhotoLibraryAddUsageDescription"]);
+});
+
+test("iOS gets the scene life cycle, without which a build with Xcode 27 crashes at launch", () => {
+  expect(
+    plain.infoPlist.UIApplicationSceneManifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication,
+  ).toHaveLength(1);
+});
+
+test.each(["android", "ios"])("a release bundle for %s is refused without the relay's address", (platform) => {
+  const folder = mkdtempSync(join(tmpdir(), "sun-shade-test-"));
+  const command = [
+    require.resolve("expo/bin/cli"),
+    "export:embed",
+    "--platform",
+    platform,
+    "--dev",
+    "false",
+    "--bundle-output",
+    join(folder, "app.js"),
+  ];
+  const { status, stdout, stderr } = spawnSync(process.execPath, command, {
+    cwd: __dirname,
+    env: { ...process.env, ...QUIET, ...UNSET, NODE_ENV: "production" },
+    encoding: "utf8",
+  });
+  rmSync(folder, { recursive: true });
+  expect([status, stdout + stderr]).toEqual([1, expect.stringContaining("needs RELAY_URL")]);
 });
 
 test("nothing is backed up", () => {

@@ -26,7 +26,7 @@ module.exports = {
       testEnvironment: "node",
       testMatch: [
         "<rootDir>/*.test.ts",
-        "<rootDir>/{relay,src/lib,src/time,src/i18n,src/services,src/screens}/**/*.test.ts",
+        "<rootDir>/{relay,src/lib,src/time,src/i18n,src/services,src/screens,src/theme}/**/*.test.ts",
       ],
       moduleNameMapper: ALIAS,
       transform: { "\\.(ts|m?js)$": "babel-jest" },

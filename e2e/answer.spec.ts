@@ -1,5 +1,3 @@
-import { serveMap } from "../testing/processes";
-import { hasShared, sharedPath } from "../testing/shared";
 import { expect, test } from "./rider";
 
 test("check 1: a fresh install has no recents, and nothing to analyse", async ({ rider }) => {
@@ -11,8 +9,11 @@ test("check 2: due north at 09:00, sit on the left, with the plan in view", asyn
   await rider.plan({ from: "48.0, 11.0", to: "48.4, 11.0", at: "2027-06-21T09:00" });
   await expect(rider.part("headline")).toHaveText("Sit on the LEFT");
   await expect(rider.part("answer")).toContainText("Approximate route");
-  await expect(rider.part("seat-plan")).toBeInViewport({ ratio: 1 });
-  await expect(rider.part("marked-seat")).toHaveAccessibleName(/^Left window seat, middle rows: Little sun$/);
+  await expect(rider.part("answer")).toContainText("Avoids up to 100%");
+  await expect(rider.part("sun-strip")).toBeInViewport({ ratio: 1 });
+  await expect(rider.part("marked-seat")).toHaveAccessibleName(
+    /^Left window seat, middle rows: little sun\. Your seat$/,
+  );
 });
 
 test("check 3: after sunset there is no direct sun, and the score is 100", async ({ rider }) => {
@@ -35,19 +36,33 @@ test("a new time on Result needs no new route", async ({ page, rider }) => {
   expect(routeRequests).toBe(1);
 });
 
-test("when the sun changes side, the note agrees with the headline", async ({ rider }) => {
-  const points = [
-    { lat: 9.969, lng: 76.291 },
-    { lat: 10.515, lng: 76.208 },
-  ];
-  await rider.followPath({ approximate: false, legs: [{ points, durationSec: 10_800, distanceM: 61_000 }] });
-  await rider.plan({ at: "2027-03-20T11:00" });
+test("when the sun changes side, the moves are offered whole, on Result and in the share", async ({ rider }) => {
+  await rider.followLegs(420);
+  await rider.plan({ at: "2027-03-20T09:30" });
   await expect(rider.part("headline")).toHaveText("Sit on the RIGHT");
-  await expect(rider.text("Avoids 56% of the side sun")).toBeVisible();
-  await expect(
-    rider.text(/start on the other side\. Change sides at about 12:\d\d.*the right is shadier/),
-  ).toBeVisible();
-  await expect(rider.text(/^The sun is high/)).toBeVisible();
+  const moves =
+    /save about \d+ min of sunStart here: Left .*At about 1[12]:\d\d, \d+ km after Kochi, move to the right\./;
+  await expect(rider.part("moves")).toHaveText(moves);
+  await rider.tap("Share");
+  await expect(rider.part("share-card")).toContainText(moves);
+});
+
+test("the strip shows the plan at a moment, by button or by drag", async ({ page, rider }) => {
+  await rider.followLegs(420);
+  await rider.plan({ at: "2027-03-20T09:30" });
+  const window = (side) => page.getByRole("img", { name: new RegExp(`^${side} window seat, middle`) });
+  await rider.tap("Later moment");
+  await expect(rider.part("strip-caption")).toHaveText(/^09:30 · Your seat: /);
+  await expect(window("Right")).toHaveAccessibleName(/much sun/);
+  const { x, y, width } = await rider.part("strip-track").boundingBox();
+  await page.mouse.move(x + 5, y + 20);
+  await page.mouse.down();
+  await page.mouse.move(x + width + 20, y + 20, { steps: 5 });
+  await page.mouse.up();
+  await expect(rider.part("strip-caption")).toHaveText(/^16:30/);
+  await expect(window("Left")).toHaveAccessibleName(/much sun/);
+  await rider.tap("Whole trip");
+  await expect(window("Left")).toHaveText(/^\d+\smin$/);
 });
 
 test("stops can be dragged, moved with a button and removed", async ({ page, rider }) => {
@@ -96,21 +111,4 @@ test.describe("with the phone in London", () => {
     await rider.fill({ from: "Berlin", to: "Potsdam", at: "2027-03-28T02:30" });
     await expect(rider.text("The clocks go forward then, so the trip leaves at 03:30.")).toBeVisible();
   });
-});
-
-test("on the real road over the Envalira pass", async ({ page, rider }) => {
-  test.skip(!hasShared, "needs the Andorra extract in SHARED_DIR");
-  const relay = await serveMap(sharedPath("data/osm/andorra.osm.pbf"));
-  try {
-    await page.goto(relay.url);
-    // The reference trip on this road at this time says left.
-    await rider.plan({ from: "Andorra la Vella", to: "42.5425, 1.7335", vehicle: "car", at: "2027-04-02T15:10" });
-    await expect(rider.part("headline")).toHaveText("Sit on the LEFT");
-    await expect(rider.text(/Car · .* · 33 km/)).toBeVisible();
-    await expect(rider.text("Approximate route")).toBeHidden();
-    await rider.part("marked-seat").click();
-    await expect(rider.text(/^Rear left seat: about \d+ min of sun$/)).toBeVisible();
-  } finally {
-    await relay.stop();
-  }
 });

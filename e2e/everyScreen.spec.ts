@@ -40,7 +40,7 @@ test("no screen asks any host but the relay, or sends more than its queries", as
   expect([...new Set(sent.map((request) => new URL(request.url()).origin))]).toEqual([relay.url]);
   expect(sent.filter((request) => request.url().includes("?") || request.headers().cookie)).toEqual([]);
   const fields = sent.flatMap((request) => request.postData()?.match(/\w+(?=":)/g) ?? []);
-  expect([...new Set(fields)].sort().join()).toBe("destination,language,lat,lng,origin,stops,text,vehicle");
+  expect([...new Set(fields)].sort().join()).toBe("destination,language,lat,lng,near,origin,stops,text,vehicle");
 });
 
 for (const colorScheme of ["light", "dark"] as const) {

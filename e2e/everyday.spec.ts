@@ -2,15 +2,13 @@ import ar from "../src/i18n/locales/ar.json";
 import de from "../src/i18n/locales/de.json";
 import { expect, test } from "./rider";
 
-test("check 10: offline, a recent opens from the cache and search needs a connection", async ({
-  page,
-  context,
-  rider,
-}) => {
+test("check 10: offline, a recent opens from the cache and search needs a connection", async ({ context, rider }) => {
   await rider.plan();
   await expect(rider.text("Cached route")).toBeHidden();
-  await page.reload();
-  await expect(rider.text("Kochi to Thrissur")).toBeVisible();
+  await rider.tap("Map");
+  await expect(rider.part("chosen-segment")).toBeVisible();
+  await rider.tap("Back");
+  await rider.tap("Back");
   await context.setOffline(true);
 
   await rider.tap(/^Kochi to Thrissur/);
@@ -42,7 +40,8 @@ test("a swipe deletes a recent without opening it, and Clear all leaves nothing 
   await rider.tap("Back");
   await rider.plan();
   await rider.tap("Timeline");
-  await page.reload();
+  await rider.startAfresh();
+  await expect(rider.part("swipe-to-delete")).toHaveCount(2);
 
   const row = rider.button(/^Kochi to Aluva/);
   await row.scrollIntoViewIfNeeded();
@@ -55,7 +54,7 @@ test("a swipe deletes a recent without opening it, and Clear all leaves nothing 
   await expect(rider.button("From, Choose a starting point")).toBeVisible();
 
   await rider.tap("Clear all");
-  await expect.poll(() => page.evaluate(() => Object.keys(localStorage))).toEqual([]);
+  await expect.poll(() => page.evaluate(() => Object.keys({ ...localStorage, ...sessionStorage }))).toEqual([]);
 });
 
 test("check 11: denied location gives a message and a settings link", async ({ context, rider }) => {
@@ -72,7 +71,7 @@ test("my location takes a town's name and keeps the exact position", async ({ pa
   await context.grantPermissions(["geolocation"]);
   await context.setGeolocation({ latitude: 10.5201, longitude: 76.2155 });
   await rider.tap("Use my location");
-  await expect(rider.button("From, Thrissur")).toBeVisible();
+  await expect(rider.button("From, Near Thrissur")).toBeVisible();
   await rider.pick(/^To,/, "Kochi");
   const request = page.waitForRequest("**/api/route");
   await rider.tap("Analyse");
@@ -91,7 +90,7 @@ test("check 12: a new language reaches every screen without a restart, and is ke
     await expect(page.getByRole("heading", { name: title, exact: true })).toBeVisible();
     await rider.tap(de.app.back);
   }
-  await page.reload();
+  await rider.startAfresh();
   await expect(rider.button(de.home.analyse)).toBeVisible();
 });
 
@@ -112,7 +111,7 @@ test("in Arabic a recent is swiped away to the right", async ({ page, rider }) =
   await rider.tap("Settings");
   await rider.field("Language").selectOption("ar");
   await rider.tap(ar.app.back);
-  await rider.part("recent").scrollIntoViewIfNeeded();
+  await rider.part("swipe-to-delete").scrollIntoViewIfNeeded();
   const { x, y } = await rider.part("recent").boundingBox();
   await page.mouse.move(x + 70, y + 20);
   await page.mouse.down();
@@ -131,5 +130,5 @@ test("the traffic side and the time format follow Settings", async ({ rider }) =
   await rider.tap("Back");
   await rider.tap("Analyse");
   await expect(rider.part("hint")).toContainText("behind the front passenger. The driver sits on the left");
-  await expect(rider.text(/^Car · 3:00\spm/)).toBeVisible();
+  await expect(rider.part("facts")).toHaveText(/^Car · .* · 3:00\spm/);
 });

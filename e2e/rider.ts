@@ -1,5 +1,6 @@
 import { test as base, expect } from "@playwright/test";
-import { serve } from "../testing/processes";
+import { serve, serveMap } from "../testing/processes";
+import { hasShared, sharedPath } from "../testing/shared";
 
 export { expect };
 
@@ -27,6 +28,15 @@ export function riderOn(page) {
       await rider.field(label).fill(wallClock);
       await rider.field(label).blur();
     },
+    async arriveAt(wallClock) {
+      await rider.tap("Set the arrival time");
+      await rider.setTime(wallClock, "Arrives");
+    },
+    /** As in a new tab: an empty form, and whatever the device has stored. */
+    async startAfresh() {
+      await page.evaluate(() => sessionStorage.clear());
+      await page.goto(new URL("/", page.url()).href);
+    },
     async fill({ from = "Kochi", to = "Thrissur", stops = [], at = "2027-03-20T08:00", vehicle = "bus" } = {}) {
       await rider.pick(/^From,/, from);
       await rider.pick(/^To,/, to);
@@ -41,6 +51,19 @@ export function riderOn(page) {
     },
     /** Answers route requests with this path, in place of the relay. */
     followPath: (path) => page.route("**/api/route", (route) => route.fulfill({ json: path })),
+    /** Exact legs of so many minutes, from Kochi to Thrissur and then back. */
+    followLegs(...minutes) {
+      const ends = [
+        { lat: 9.969, lng: 76.291 },
+        { lat: 10.515, lng: 76.208 },
+      ];
+      const legs = minutes.map((each, i) => ({
+        points: i % 2 ? [...ends].reverse() : ends,
+        durationSec: each * 60,
+        distanceM: 61_000,
+      }));
+      return rider.followPath({ approximate: false, legs });
+    },
   };
   return rider;
 }
@@ -65,3 +88,15 @@ export const test = base.extend({
     expect(errors).toEqual([]);
   },
 });
+
+/** Tests against a relay that holds one of the shared extracts. */
+export function onMap(name, tests) {
+  test.describe(`on the ${name} map${hasShared ? "" : " (skipped: needs the shared data)"}`, () => {
+    let relay;
+    test.skip(!hasShared);
+    test.beforeAll(async () => (relay = await serveMap(sharedPath(`data/osm/${name}.osm.pbf`))));
+    test.afterAll(() => relay?.stop());
+    test.beforeEach(({ page, rider: _ }) => page.goto(relay.url));
+    tests();
+  });
+}

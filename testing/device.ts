@@ -1,3 +1,4 @@
+import { createElement, useImperativeHandle } from "react";
 import { standIn } from "./standIn";
 
 const resets = [];
@@ -58,11 +59,20 @@ export const localization = {
   getCalendars: call(() => [{ uses24hourClock: true }]),
 };
 
+export const camera = { animateToRegion: call() };
+export function MapView({ ref, ...props }) {
+  useImperativeHandle(ref, () => camera);
+  return createElement("MapView", props);
+}
+
 export const location = {
-  Accuracy: { Balanced: 3 },
+  Accuracy: { Balanced: 3, High: 4 },
   hasServicesEnabledAsync: call(async () => true),
   requestForegroundPermissionsAsync: call(async () => ({ status: "granted" })),
-  getCurrentPositionAsync: call(async () => ({ coords: { latitude: 9.97, longitude: 76.29 } })),
+  // As Android does, which leaves the GPS off below High.
+  getCurrentPositionAsync: call(async ({ accuracy }) => ({
+    coords: { latitude: 9.97, longitude: 76.29, accuracy: accuracy >= 4 ? 12 : 2000 },
+  })),
 };
 
 export const relay = {
@@ -81,5 +91,6 @@ export function resetDevice() {
   rows.clear();
   files.clear();
   constants.expoConfig.extra = {};
+  constants.executionEnvironment = "standalone";
   for (const reset of resets) reset();
 }

@@ -6,7 +6,11 @@ jest.mock("@react-native-community/datetimepicker", () => ({
   default: "DateTimePicker",
   DateTimePickerAndroid: require("./device").androidDialogs,
 }));
-jest.mock("expo-constants", () => ({ __esModule: true, default: require("./device").constants }));
+jest.mock("expo-constants", () => ({
+  __esModule: true,
+  default: require("./device").constants,
+  ExecutionEnvironment: { StoreClient: "storeClient" },
+}));
 jest.mock("expo-file-system", () => require("./device").fileSystem);
 jest.mock("expo-localization", () => require("./device").localization);
 jest.mock("expo-location", () => require("./device").location);
@@ -14,7 +18,7 @@ jest.mock("expo-sharing", () => require("./device").sharing);
 jest.mock("react-native-view-shot", () => require("./device").viewShot);
 jest.mock("react-native-maps", () => ({
   __esModule: true,
-  default: "MapView",
+  default: require("./device").MapView,
   Marker: "Marker",
   Polyline: "Polyline",
   PROVIDER_GOOGLE: "google",

@@ -23,7 +23,8 @@ export async function launch() {
   queryClient.clear();
   useRecents.setState({ recents: [] });
   render(<App />);
-  await wait();
+  // Long enough for the other screens to be fetched.
+  await wait(800);
 }
 
 export async function relaunch() {
@@ -31,7 +32,12 @@ export async function relaunch() {
   await launch();
 }
 
-export const button = (name) => screen.getByRole("button", { name });
+/** Android's right-to-left texts start with a mark that no one sees. */
+const seen = (text) =>
+  Platform.OS === "android" && /^[\u0600-\u06ff]/.test(text) ? new RegExp(`^\u200f?${text}$`) : text;
+
+export const button = (name) => screen.getByRole("button", { name: seen(name) });
+export const textOnScreen = (text) => screen.getByText(seen(text));
 
 export async function tap(name) {
   fireEvent.press(button(name));
@@ -73,5 +79,5 @@ export async function plan(changes) {
   await tap("Analyse");
 }
 
-export const expectText = (text) => expect(screen.getByText(text)).toBeOnTheScreen();
+export const expectText = (text) => expect(textOnScreen(text)).toBeOnTheScreen();
 export const expectNoText = (text) => expect(screen.queryByText(text)).toBeNull();

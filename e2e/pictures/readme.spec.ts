@@ -1,21 +1,26 @@
-// Retakes the README's pictures.
+// Retakes the README's picture, on real routes.
+import { serveMap } from "../../testing/processes";
+import { sharedPath } from "../../testing/shared";
 import { expect, test } from "../rider";
 
 const TRIPS = [
-  { vehicle: "bus", at: "2027-03-20T08:30" },
-  { vehicle: "train", at: "2027-03-20T15:00" },
-  { vehicle: "car", at: "2027-03-20T09:00" },
-  { vehicle: "auto", at: "2027-03-20T14:00" },
+  { map: "porto-alegre", vehicle: "bus", from: "Mercado Publico", to: "-30.075, -51.195", at: "2027-04-06T09:00" },
+  { map: "vde8.2-rail", vehicle: "train", from: "Erfurt Hbf", to: "Halle Hbf", at: "2027-01-06T12:30" },
+  { map: "andorra", vehicle: "car", from: "Soldeu", to: "Andorra la Vella", at: "2027-05-20T17:00" },
+  { map: "burla-india", vehicle: "auto", from: "Hirakud", to: "Burla", at: "2027-01-06T13:00" },
 ];
 
 test("Result for the four vehicles, side by side", async ({ page, rider }) => {
+  test.slow();
   const pictures = [];
   for (const [index, trip] of TRIPS.entries()) {
+    const relay = await serveMap(sharedPath(`data/osm/${trip.map}.osm.pbf`));
+    await page.goto(relay.url);
     await page.emulateMedia({ colorScheme: index % 2 ? "dark" : "light" });
     await rider.plan(trip);
-    await expect(rider.part("seat-plan")).toBeVisible();
+    await expect(rider.part("reasons")).toBeVisible();
     pictures.push((await page.screenshot()).toString("base64"));
-    await rider.tap("Back");
+    await relay.stop();
   }
   const images = pictures.map(
     (png) => `<img width="195" style="border-radius:12px" src="data:image/png;base64,${png}">`,

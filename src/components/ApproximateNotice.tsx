@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
+import { useLanguage } from "@/i18n";
 import { Remark } from "./Remark";
 import { Words } from "./Words";
 
 export function ApproximateNotice(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   return (
     <Remark icon="info">
       <Words look="small" style={{ fontWeight: "700" }}>

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useLanguage } from "@/i18n";
 import type { TimeFault } from "@/lib";
 import { usePhrases } from "@/state/wording";
 import { SPACE } from "@/theme/metrics";
@@ -23,7 +23,7 @@ type Props = {
 
 /** A time on the destination's clock, as a ticket prints it. */
 export function ArrivalField({ origin, destination, utcMs, isEstimate, fault, onChange }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const say = usePhrases();
   const zone = destination?.timeZone ?? deviceZone();
   const hints = [

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useLanguage } from "@/i18n";
 import { useClock, usePhrases } from "@/state/wording";
 import { SPACE } from "@/theme/metrics";
 import { deviceZone, hasPassed, instantOf, isOnDeviceTime, nearestMinuteMs, type WallClock } from "@/time/zones";
@@ -22,7 +22,7 @@ type Props = {
 
 /** A time on the origin's clock, with what the rider should know about it. */
 export function DepartureField({ label, origin, utcMs, typed, notBeforeMs, onChange }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const say = usePhrases();
   const zone = origin?.timeZone ?? deviceZone();
   const clock = useClock(zone, utcMs);

@@ -1,13 +1,11 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
-import type { Light, Run } from "@/lib";
+import { useLanguage } from "@/i18n";
+import { LIGHTS, type Light, type Run } from "@/lib";
 import { SPACE } from "@/theme/metrics";
 import { usePalette } from "@/theme/palette";
 import { TimeBands } from "./TimeBands";
 import { Words } from "./Words";
-
-export const LIGHTS: Light[] = ["left", "right", "ahead_behind", "tunnel", "ferry", "none_night"];
 
 type StripProps = { runs: Pick<Run, "light" | "startMs" | "endMs">[]; upright?: boolean; style: StyleProp<ViewStyle> };
 
@@ -17,7 +15,7 @@ export function LightStrip({ runs, ...rest }: StripProps): ReactElement {
 }
 
 export function LightLabel({ light, look = "small" }: { light: Light; look?: "small" | "strong" }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const palette = usePalette();
   return (
     <View style={styles.entry}>

@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
-import Svg, { Path } from "react-native-svg";
 import { usePalette } from "@/theme/palette";
+import { Path, Svg } from "./vector";
 
 const ring = (x: number, y: number, r: number): string =>
   `M${x - r} ${y}a${r} ${r} 0 1 0 ${2 * r} 0a${r} ${r} 0 1 0 ${-2 * r} 0`;
@@ -59,17 +58,17 @@ type Props = { name: IconName; size?: number; color?: string };
 export function LineIcon({ name, size = 22, color }: Props): ReactElement {
   const { accent } = usePalette();
   return (
-    <View aria-hidden>
-      <Svg width={size} height={size} viewBox="0 0 24 24">
-        <Path
-          d={ICON_PATHS[name]}
-          fill="none"
-          stroke={color ?? accent}
-          strokeWidth={1.8}
-          strokeLinecap="round"
-          strokeLinejoin="round"
-        />
-      </Svg>
-    </View>
+    <Svg aria-hidden width={size} height={size} viewBox="0 0 24 24" style={KEEPS_ITS_SIZE}>
+      <Path
+        d={ICON_PATHS[name]}
+        fill="none"
+        stroke={color ?? accent}
+        strokeWidth={1.8}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
+    </Svg>
   );
 }
+
+const KEEPS_ITS_SIZE = { flexShrink: 0, position: "relative" } as const;

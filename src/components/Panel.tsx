@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import { View, type StyleProp, type ViewStyle } from "react-native";
 import { CARD_PADDING, CARD_RADIUS, SPACE } from "@/theme/metrics";
-import { usePalette } from "@/theme/palette";
+import { themedStyles } from "@/theme/themed";
 import { Words } from "./Words";
 
 type Props = {
@@ -15,7 +15,7 @@ type Props = {
 };
 
 export function Panel({ label, action, children, style, testID }: Props): ReactElement {
-  const { card, shadow } = usePalette();
+  const styles = useStyles();
   return (
     <View testID={testID}>
       {label && (
@@ -26,12 +26,12 @@ export function Panel({ label, action, children, style, testID }: Props): ReactE
           {action}
         </View>
       )}
-      <View style={[styles.card, { backgroundColor: card, boxShadow: shadow }, style]}>{children}</View>
+      <View style={[styles.card, style]}>{children}</View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ card, shadow }) => ({
   labelLine: {
     flexDirection: "row",
     flexWrap: "wrap",
@@ -40,5 +40,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.tight,
   },
   labelAlone: { marginBottom: SPACE.snug },
-  card: { borderRadius: CARD_RADIUS, padding: CARD_PADDING, gap: SPACE.cosy },
-});
+  card: { borderRadius: CARD_RADIUS, padding: CARD_PADDING, gap: SPACE.cosy, backgroundColor: card, boxShadow: shadow },
+}));

@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView, Platform, StyleSheet, useWindowDimensions, View } from "react-native";
 import Modal from "react-native-modal";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useLanguage } from "@/i18n";
 import { CARD_RADIUS, CONTENT_WIDTH, SCREEN_MARGIN, SPACE } from "@/theme/metrics";
 import { usePalette } from "@/theme/palette";
+import { AfterFirstPaint } from "./AfterFirstPaint";
 import { Direction } from "./Direction";
 import { IconTap } from "./Tap";
 import { Toasts } from "./Toasts";
@@ -24,7 +25,7 @@ type Props = {
 
 /** The only use of react-native-modal, which calls an API that a later React Native removes. */
 export function Sheet({ title, open, onClose, onShown, tall, children }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const { card } = usePalette();
   const { top, bottom } = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
@@ -57,7 +58,9 @@ export function Sheet({ title, open, onClose, onShown, tall, children }: Props):
         </Direction>
       </KeyboardAvoidingView>
       {/* The app's own toasts would be behind the modal, and at the bottom these would cover its buttons. */}
-      <Toasts position="top" />
+      <AfterFirstPaint>
+        <Toasts position="top" />
+      </AfterFirstPaint>
     </Modal>
   );
 }

@@ -1,9 +1,7 @@
 import type { ReactElement } from "react";
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from "react-native";
+import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from "react-native";
 import { TOUCH_SIZE } from "@/theme/metrics";
 import { LineIcon, type IconName } from "./LineIcon";
-
-const TARGET: ViewStyle = { minWidth: TOUCH_SIZE, minHeight: TOUCH_SIZE, justifyContent: "center" };
 
 type TapProps = Omit<PressableProps, "style"> & { style?: StyleProp<ViewStyle> };
 
@@ -13,7 +11,7 @@ export function Tap({ style, ...rest }: TapProps): ReactElement {
     <Pressable
       role="button"
       {...rest}
-      style={({ pressed }) => [TARGET, style, { opacity: rest.disabled ? 0.45 : pressed ? 0.6 : 1 }]}
+      style={({ pressed }) => [styles.target, style, rest.disabled ? styles.disabled : pressed && styles.pressed]}
     />
   );
 }
@@ -22,8 +20,15 @@ type IconTapProps = Omit<TapProps, "children" | "style"> & { icon: IconName; lab
 
 export function IconTap({ icon, label, color, ...rest }: IconTapProps): ReactElement {
   return (
-    <Tap aria-label={label} style={{ alignItems: "center" }} {...rest}>
+    <Tap aria-label={label} style={styles.icon} {...rest}>
       <LineIcon name={icon} color={color} />
     </Tap>
   );
 }
+
+const styles = StyleSheet.create({
+  target: { minWidth: TOUCH_SIZE, minHeight: TOUCH_SIZE, justifyContent: "center" },
+  disabled: { opacity: 0.45 },
+  pressed: { opacity: 0.6 },
+  icon: { alignItems: "center" },
+});

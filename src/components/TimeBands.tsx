@@ -1,8 +1,9 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
-import Svg, { Path } from "react-native-svg";
+import { Path, Svg } from "./vector";
 
 const LENGTH = 1000;
+const FILLING = { position: "absolute" } as const;
 
 export type TimeBand = { colour: string; startMs: number; endMs: number };
 
@@ -26,13 +27,7 @@ export function TimeBands({
   }
   return (
     <View aria-hidden style={[styles.strip, style]}>
-      <Svg
-        style={StyleSheet.absoluteFill}
-        width="100%"
-        height="100%"
-        viewBox={`0 0 ${LENGTH} ${LENGTH}`}
-        preserveAspectRatio="none"
-      >
+      <Svg style={FILLING} width="100%" height="100%" viewBox={`0 0 ${LENGTH} ${LENGTH}`} preserveAspectRatio="none">
         {[...paths].map(([colour, d]) => (
           <Path key={colour} d={d} fill={colour} />
         ))}

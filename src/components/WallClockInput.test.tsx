@@ -55,6 +55,13 @@ test("a new time on Result changes the answer", async () => {
   expectText("Sit on the RIGHT");
 });
 
+if (Platform.OS === "ios") {
+  test("the wheel keeps the app's 24 hours", async () => {
+    await tap(FIELD);
+    expect(wheel().props.locale).toBe("en@hours=h23");
+  });
+}
+
 if (Platform.OS === "android") {
   test("the time dialog follows the date dialog, and leaving it changes nothing", async () => {
     fill();

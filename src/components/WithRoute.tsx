@@ -1,6 +1,6 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
-import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
+import { useEffect, useState, type ReactElement } from "react";
+import { useLanguage } from "@/i18n";
 import { placesInOrder } from "@/lib";
 import type { Failure, Problem } from "@/services/placeRouteService";
 import { fillDraft, wallClockOf } from "@/state/draft";
@@ -8,9 +8,11 @@ import { MAY_PASS, useFoundRoute, type FoundRoute } from "@/state/routes";
 import { usePhrases } from "@/state/wording";
 import type { ScreenParams } from "@/types/screens";
 import { ActionButton } from "./ActionButton";
-import { Page } from "./Page";
+import { Ground, Page } from "./Page";
 import { Panel } from "./Panel";
 import { Trouble, Waiting } from "./Remark";
+
+const SPINNER_AFTER_MS = 200;
 
 const MESSAGES: Partial<
   Record<
@@ -30,11 +32,20 @@ type Props = ScreenParams["Result"] & { children: (route: FoundRoute) => ReactEl
 
 /** Shows its children once the trip has a route, and until then the wait or what went wrong. */
 export function WithRoute({ request, outward, children }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const say = usePhrases();
   const navigation = useNavigation();
   const { reply, retry } = useFoundRoute(request, outward?.id);
+  const [isSlow, setSlow] = useState(false);
+  const isWaiting = !reply;
+  useEffect(() => {
+    const timer = isWaiting ? setTimeout(setSlow, SPINNER_AFTER_MS, true) : undefined;
+    return () => clearTimeout(timer);
+  }, [isWaiting]);
   if (reply?.data) return children(reply.data);
+
+  // A quick reply needs no spinner, and should not wait for one to be drawn.
+  if (!reply && !isSlow) return <Ground />;
 
   function explain({ problem, place = -1 }: Failure): string {
     const uncovered = problem === "off-map" && placesInOrder(request)[place];

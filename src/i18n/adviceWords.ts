@@ -38,11 +38,14 @@ export function wordAdvice(
   function worthOf({ marked, worth }: Advice): string[] {
     if (!marked || !worth) return [];
     const yours = t("worth.yours", { sun: say.seatSun(marked, approximate) });
-    if (worth.kind === "hardlyMatters") return [yours, t("worth.hardlyMatters")];
+    if (!("seat" in worth)) return [yours, t(`worth.${worth.kind}`)];
     // The same words twice would say nothing.
     if (approximate && worth.seat.band === marked.band) return [yours];
     // In some languages the unit has a full stop of its own.
-    return [yours, t(`worth.${worth.kind}`, { sun: say.seatSun(worth.seat, approximate, "bare") }).replace(/\.\.$/, ".")];
+    return [
+      yours,
+      t(`worth.${worth.kind}`, { sun: say.seatSun(worth.seat, approximate, "bare") }).replace(/\.\.$/, "."),
+    ];
   }
 
   function step({ atMs, side, legIndex, afterM, reversed }: Change): string {
@@ -63,7 +66,7 @@ export function wordAdvice(
     switch (note.kind) {
       case "reversal":
         return t(note.staySeated ? "note.reversalStay" : "note.reversal", {
-          time: note.timesMs.map(clock.time).join(", "),
+          time: note.timesMs.map(clock.time).join("; "),
         });
       case "ferry":
         return t("note.ferry", period(note));

@@ -1,8 +1,8 @@
 import "./pluralRules";
 import { getLocales } from "expo-localization";
-import { createInstance } from "i18next";
+import { createInstance, type TFunction } from "i18next";
+import { createContext, use } from "react";
 import { initReactI18next } from "react-i18next";
-import { create } from "zustand";
 import { firstSpoken, LANGUAGES, type Language, type Texts } from "./languages";
 import en from "./locales/en.json";
 
@@ -25,10 +25,6 @@ void i18n.use(initReactI18next).init({
 
 const englishLocale = `en-${getLocales().find(({ languageCode }) => languageCode === "en")?.regionCode ?? "GB"}`;
 
-// Every piece of text asks for the language, and useTranslation costs too much for that.
-const useSpoken = create<Language>(() => "en");
-i18n.on("languageChanged", (language) => useSpoken.setState(language as Language, true));
-
 let latestChoice: Language = "en";
 
 /** Switches every screen to a language code, or to the device's language for any other value. */
@@ -46,8 +42,29 @@ export function dateLocaleOf(language: Language): string {
   return language === "en" ? englishLocale : language;
 }
 
-export function useLanguage(): { language: Language; direction: "ltr" | "rtl"; joined: boolean } {
-  const language = useSpoken();
+export type Speech = { t: TFunction; language: Language; direction: "ltr" | "rtl"; joined: boolean };
+
+const MAX_KEPT_TEXTS = 2000;
+
+/** A chart or a seat plan asks for the same few texts many times, and again at each step along the strip. */
+function remembering(t: TFunction): TFunction {
+  const texts = new Map<string, string>();
+  return ((...asked: Parameters<TFunction>) => {
+    const key = JSON.stringify(asked);
+    if (texts.size > MAX_KEPT_TEXTS) texts.clear();
+    if (!texts.has(key)) texts.set(key, t(...asked) as string);
+    return texts.get(key);
+  }) as TFunction;
+}
+
+export function speechFor(t: TFunction, code: string): Speech {
+  const language = firstSpoken([code]);
   const { rightToLeft, joined = false } = LANGUAGES[language];
-  return { language, direction: rightToLeft ? "rtl" : "ltr", joined };
+  return { t: remembering(t), language, direction: rightToLeft ? "rtl" : "ltr", joined };
+}
+
+export const SpeechContext = createContext(speechFor(i18n.t, "en"));
+
+export function useLanguage(): Speech {
+  return use(SpeechContext);
 }

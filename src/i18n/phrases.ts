@@ -79,7 +79,8 @@ export function phrasesFor(t: TFunction, direction: "ltr" | "rtl"): Phrases {
       if (approximate) return t(`plan.band.${band}`);
       // In minutes however many, as the plan shows them.
       const minutes = t("units.minutes", { minutes: Math.round(sunMin) });
-      return length === "bare" ? minutes : sunMin === 0 ? t("plan.none") : t("plan.about", { duration: minutes });
+      if (length === "bare") return minutes;
+      return sunMin < 0.5 ? t(sunMin > 0 ? "plan.almostNone" : "plan.none") : t("plan.about", { duration: minutes });
     },
   };
 }

@@ -22,7 +22,7 @@ export type { SeatId } from "./seats/cabins";
 export { sunEventsBetween, type SunEvents } from "./sun/events";
 export { sunPosition } from "./sun/position";
 export { analyseTrip, type TripOutcome } from "./trip/analyse";
-export { joinIntoRuns, lightOf, shapeOf, type Light, type Run } from "./trip/runs";
+export { joinIntoRuns, lightOf, LIGHTS, shapeOf, type Light, type Run } from "./trip/runs";
 export { candidateCount, MAX_CANDIDATES, scanDepartures, type ScanWindow } from "./trip/scan";
 export { sideHangsOnArrival } from "./trip/timeDoubt";
 export { findTimeFault, isoOf, sum, type TimeFault } from "./trip/timing";

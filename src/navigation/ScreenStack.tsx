@@ -1,7 +1,6 @@
 import { DarkTheme, DefaultTheme, NavigationContainer, useNavigationContainerRef } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useEffect, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { useLanguage } from "@/i18n";
 import { HomeScreen } from "@/screens/home/HomeScreen";
 import { usePalette } from "@/theme/palette";
@@ -16,7 +15,7 @@ import {
   SettingsScreen,
   TimelineScreen,
 } from "./laterScreens";
-import { TitleBar } from "./TitleBar";
+import { titleBarFor } from "./TitleBar";
 
 /** Time for Home to be painted before anything else takes the network or the thread. */
 const SETTLE_MS = 300;
@@ -24,8 +23,7 @@ const SETTLE_MS = 300;
 const Stack = createNativeStackNavigator<ScreenParams>();
 
 export function ScreenStack(): ReactElement {
-  const { t } = useTranslation();
-  const { direction } = useLanguage();
+  const { t, direction } = useLanguage();
   const { isDark, ground } = usePalette();
   const base = isDark ? DarkTheme : DefaultTheme;
   const navigation = useNavigationContainerRef<ScreenParams>();
@@ -42,7 +40,7 @@ export function ScreenStack(): ReactElement {
       direction={direction}
       theme={{ ...base, colors: { ...base.colors, background: ground } }}
     >
-      <Stack.Navigator screenOptions={{ header: (props) => <TitleBar {...props} /> }}>
+      <Stack.Navigator screenOptions={{ header: titleBarFor }}>
         <Stack.Screen name="Home" component={HomeScreen} options={{ title: t("app.name") }} />
         <Stack.Screen name="Result" component={ResultScreen} options={{ title: t("result.title") }} />
         <Stack.Screen name="RouteMap" component={RouteMapScreen} options={{ title: t("map.title") }} />

@@ -1,6 +1,5 @@
 import type { NativeStackHeaderProps } from "@react-navigation/native-stack";
-import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
+import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Direction } from "@/components/Direction";
@@ -11,10 +10,16 @@ import { CONTENT_WIDTH, SCREEN_MARGIN, SPACE } from "@/theme/metrics";
 import { usePalette } from "@/theme/palette";
 
 /** Our own, because it must grow with large text and follow a change of language without a restart. */
-export function TitleBar({ navigation, options, back }: NativeStackHeaderProps): ReactElement {
-  const { t } = useTranslation();
+export function titleBarFor({ navigation, options, back }: NativeStackHeaderProps): ReactElement {
+  return <TitleBar navigation={navigation} title={options.title} back={back !== undefined} />;
+}
+
+type Props = Pick<NativeStackHeaderProps, "navigation"> & { title?: string; back: boolean };
+
+/** The stack asks for every screen's bar again at each step. */
+const TitleBar = memo(function TitleBar({ navigation, title, back }: Props): ReactElement {
+  const { t, direction } = useLanguage();
   const { sky } = usePalette();
-  const { direction } = useLanguage();
   return (
     <Direction style={{ backgroundColor: sky, paddingTop: useSafeAreaInsets().top }}>
       <View style={styles.bar}>
@@ -27,7 +32,7 @@ export function TitleBar({ navigation, options, back }: NativeStackHeaderProps):
         )}
         <View style={[styles.titles, !back && styles.homeTitles]}>
           <Words look={back ? "lead" : "title"} role="heading">
-            {options.title}
+            {title}
           </Words>
           {!back && (
             <Words look="small" tone="faintInk">
@@ -41,7 +46,7 @@ export function TitleBar({ navigation, options, back }: NativeStackHeaderProps):
       </View>
     </Direction>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: {

@@ -1,10 +1,10 @@
 import { createElement, type ComponentType, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { ActionButton } from "@/components/ActionButton";
 import { fetchedLater, type Later } from "@/components/fetchedLater";
 import { Page } from "@/components/Page";
 import { Panel } from "@/components/Panel";
 import { Trouble, Waiting } from "@/components/Remark";
+import { useLanguage } from "@/i18n";
 
 const pastHome = fetchedLater(() => import("./pastHome"));
 /** Apart, because Leaflet is as large as all the rest. */
@@ -21,7 +21,7 @@ function screenFrom<Module, Props extends object>(
   pick: (module: Module) => ComponentType<Props>,
 ): ComponentType<Props> {
   return function LaterScreen(props: Props): ReactElement {
-    const { t } = useTranslation();
+    const { t } = useLanguage();
     const { module, failed } = later.useModule();
     if (module) return createElement(pick(module), props);
     return (

@@ -82,6 +82,14 @@ test("a silent relay times out", async () => {
   expect(await route()).toEqual({ problem: "timeout" });
 });
 
+test("a network error at the end of the wait, as Android reports a timeout, is a timeout", async () => {
+  respond = (response) => {
+    jest.spyOn(Date, "now").mockReturnValue(Date.now() + 10_000);
+    response.destroy();
+  };
+  expect(await route().finally(jest.restoreAllMocks)).toEqual({ problem: "timeout" });
+});
+
 test("a dropped connection is offline", async () => {
   respond = (response) => response.destroy();
   expect(await route()).toEqual({ problem: "offline" });

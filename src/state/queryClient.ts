@@ -1,4 +1,7 @@
-import { QueryClient } from "@tanstack/react-query";
+import { notifyManager, QueryClient } from "@tanstack/react-query";
+
+// By default a reply waits for a timer, and so for the next frame, before a screen hears of it.
+notifyManager.setScheduler((notify) => void Promise.resolve().then(notify));
 
 export const queryClient = new QueryClient({
   defaultOptions: {

@@ -14,7 +14,7 @@ const storedBytes = () => [...rows].reduce((sum, row) => sum + Buffer.byteLength
 
 function tripTo(number, vehicle = "bus") {
   const destination = { ...thrissur, id: `town-${number}`, lat: 11 + number / 10 };
-  return newRequest({ origin: kochi, stops: [], destination, vehicle }, Date.now());
+  return newRequest({ origin: kochi, stops: [], destination, vehicle }, { departureMs: Date.now() });
 }
 
 /** With uneven piece times, which pack worst. */
@@ -88,6 +88,35 @@ test("a repeat search moves up and is counted, but another vehicle is another se
   rememberTrip(tripTo(0, "car"), SHORT);
   await restart();
   expect(recents()).toHaveLength(3);
+});
+
+test("a delete and a clear can each be undone, paths and all", async () => {
+  const requests = rememberMany(2, SHORT);
+  await writesSettled();
+  const before = new Map(rows);
+  for (const remove of [() => forgetTrip(recents()[0].id), forgetAllTrips]) {
+    await remove();
+    await writesSettled();
+    expect(rows.size).toBeLessThan(4);
+    notify.mock.lastCall[1].onPress();
+    await restart();
+    expect(rows).toEqual(before);
+    expect(await cachedPathFor(requests[1])).toEqual(SHORT);
+  }
+});
+
+test("an arrival, waits, stations and ferries are stored with their trip", async () => {
+  const request = { ...tripTo(0), stops: [thrissur], tripSec: 9000, waitsSec: [1800] };
+  const path = {
+    approximate: false,
+    legs: [
+      { ...SHORT.legs[0], ferries: [[1, 2]], toStation: "Thrissur" },
+      { ...SHORT.legs[0], newTrain: true },
+    ],
+  };
+  rememberTrip(request, path);
+  await restart();
+  expect([recents()[0].request, await cachedPathFor(request)]).toEqual([request, path]);
 });
 
 test("saves still under way cannot undo a clear", async () => {

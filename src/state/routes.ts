@@ -1,4 +1,4 @@
-import { useQuery } from "@tanstack/react-query";
+import { useQuery, type FetchQueryOptions } from "@tanstack/react-query";
 import { backwardsPath } from "@/lib";
 import type { Problem, Reply } from "@/services/placeRouteService";
 import { relay } from "@/services/relay";
@@ -8,6 +8,7 @@ import { cachedPathFor, recentFor, rememberTrip, replacePath } from "./recents";
 
 /** With the time to draw it, a cached answer then shows within a second. */
 const PATIENCE_MS = 700;
+const BLINK_MS = 50;
 
 /** The network's failures, as against the relay's refusals. */
 export const MAY_PASS: Problem[] = ["offline", "timeout", "unavailable"];
@@ -18,8 +19,8 @@ export type FoundRoute = { path: RoutePath; cached: boolean };
 const keyOf = (requestId: string): string[] => ["route", requestId];
 
 /** What a call gives, or `undefined` if the network keeps the rider waiting. */
-export function unlessSlow<T>(call: Promise<T>): Promise<T | undefined> {
-  return Promise.race([call, new Promise<undefined>((resolve) => setTimeout(resolve, PATIENCE_MS, undefined))]);
+export function unlessSlow<T>(call: Promise<T>, limitMs = PATIENCE_MS): Promise<T | undefined> {
+  return Promise.race([call, new Promise<undefined>((resolve) => setTimeout(resolve, limitMs, undefined))]);
 }
 
 function askRelay(
@@ -69,15 +70,21 @@ async function fetchRoute(
   return { data: { path: reply.data, cached: false } };
 }
 
+function routeQuery(request: TripRequest, outwardId?: string): FetchQueryOptions<Reply<FoundRoute>> {
+  return { queryKey: keyOf(request.id), queryFn: ({ signal }) => fetchRoute(request, outwardId, signal) };
+}
+
+/** Asks for the route, and resolves when it is here or after a blink, so that a quick one opens with its answer. */
+export function startRoute(request: TripRequest): Promise<unknown> {
+  return unlessSlow(queryClient.prefetchQuery(routeQuery(request)), BLINK_MS);
+}
+
 /** The route is fetched once for a request's id, whatever its time and however many screens ask. */
 export function useFoundRoute(
   request: TripRequest,
   outwardId?: string,
 ): { reply?: Reply<FoundRoute>; retry: () => void } {
-  const { data, isFetching, refetch } = useQuery({
-    queryKey: keyOf(request.id),
-    queryFn: ({ signal }) => fetchRoute(request, outwardId, signal),
-  });
+  const { data, isFetching, refetch } = useQuery(routeQuery(request, outwardId));
   return { reply: isFetching ? undefined : data, retry: () => void refetch() };
 }
 

@@ -1,5 +1,4 @@
 import { useMemo } from "react";
-import { useTranslation } from "react-i18next";
 import { dateLocaleOf, useLanguage } from "@/i18n";
 import { wordAdvice, type AdviceWords } from "@/i18n/adviceWords";
 import { phrasesFor, type Phrases } from "@/i18n/phrases";
@@ -10,8 +9,7 @@ import type { Trip } from "./answer";
 import { usePreference } from "./preferences";
 
 export function usePhrases(): Phrases {
-  const { t } = useTranslation();
-  const { direction } = useLanguage();
+  const { t, direction } = useLanguage();
   return useMemo(() => phrasesFor(t, direction), [t, direction]);
 }
 
@@ -30,7 +28,7 @@ export function useTripClock({ origin, departureAt }: TripRequest): Clock {
 }
 
 export function useAdviceWords(trip: Trip, advice: Advice): AdviceWords {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const say = usePhrases();
   const clock = useTripClock(trip.request);
   return useMemo(() => wordAdvice(advice, trip, { t, say, clock }), [advice, trip, t, say, clock]);

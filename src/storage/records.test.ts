@@ -2,9 +2,9 @@ import * as v from "valibot";
 import { asyncStorage, rows } from "../../testing/device";
 import { loadChoices, saveChoices } from "./choices";
 import { loadDaylight } from "./daylight";
-import { decodeRecord } from "./records";
+import { decodeRecord, removeRecords } from "./records";
 import formatOne from "./testing/format-1.json";
-import { loadPath, loadRecents, removeAllTrips } from "./trips";
+import { loadPath, loadRecents, keysOfAllTrips } from "./trips";
 
 const [SETTINGS, DAYLIGHT, RECENT, PATH] = Object.keys(formatOne);
 const put = (key, record) => rows.set(key, JSON.stringify(record));
@@ -97,7 +97,7 @@ describe("records of a newer version", () => {
 
   test("go when the rider clears, unlike the settings and unknown keys", async () => {
     rows.set("another-library", "kept");
-    await removeAllTrips();
+    await removeRecords(await keysOfAllTrips());
     expect([...rows.keys()]).toEqual([SETTINGS, "another-library"]);
   });
 });

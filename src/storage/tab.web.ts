@@ -5,9 +5,9 @@ import type { TabKey } from "./tab";
 /** Also in memory, so that Back still works in a browser that refuses to store anything. */
 const kept = new Map<TabKey, unknown>();
 
-function ifAllowed<T>(use: (storage: Storage) => T): T | undefined {
+function ifAllowed<T>(work: (storage: Storage) => T): T | undefined {
   try {
-    return use(sessionStorage);
+    return work(sessionStorage);
   } catch {
     return undefined;
   }

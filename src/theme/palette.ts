@@ -1,4 +1,4 @@
-import { useColorScheme } from "react-native";
+import { createContext, use } from "react";
 import type { Light, SunBand } from "@/lib";
 
 export type Palette = {
@@ -84,6 +84,8 @@ export const NIGHT: Palette = {
   },
 };
 
+export const PaletteContext = createContext(DAY);
+
 export function usePalette(): Palette {
-  return useColorScheme() === "dark" ? NIGHT : DAY;
+  return use(PaletteContext);
 }

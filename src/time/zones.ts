@@ -84,11 +84,19 @@ export function isoInZone(utcMs: number, zone: string): string {
   return `${wallClockAt(utcMs, zone)}:00${offsetAt(utcMs, zone)}`;
 }
 
+type LocalDay = { date: string; fromMs: number; toMs: number };
+
+/** Every line of a screen asks about the same few days, and each takes several calls to Intl. */
+const knownDays = new Map<string, LocalDay>();
+
 /** The local date that holds an instant, and its bounds. */
-export function localDay(utcMs: number, zone: string): { date: string; fromMs: number; toMs: number } {
+export function localDay(utcMs: number, zone: string): LocalDay {
   const date = wallClockAt(utcMs, zone).slice(0, 10);
   const next = new Date(Date.parse(date) + DAY_MS).toISOString().slice(0, 10);
-  return { date, fromMs: instantOf(`${date}T00:00`, zone).utcMs, toMs: instantOf(`${next}T00:00`, zone).utcMs };
+  const startOf = (each: string): number => instantOf(`${each}T00:00`, zone).utcMs;
+  const day = knownDays.get(zone + date) ?? { date, fromMs: startOf(date), toMs: startOf(next) };
+  knownDays.set(zone + date, day);
+  return day;
 }
 
 function startOfMinuteMs(utcMs: number): number {

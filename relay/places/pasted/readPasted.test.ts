@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { readPasted } from "./readPasted";
 
 const near = (lat, lng, digits = 4) => ({ lat: expect.closeTo(lat, digits), lng: expect.closeTo(lng, digits) });

@@ -4,7 +4,7 @@ import { hintFor } from "./hint";
 import type { Moves } from "./moves";
 import { ferryNotes, findNotes, type Note } from "./notes";
 import { reasonsFor } from "./reasons";
-import type { RatedSeat } from "./seatChoice";
+import { windowBeside, type RatedSeat } from "./seatChoice";
 import type { Sentence } from "./sentences";
 import { tellStory, type Story } from "./story";
 import { mainSunAngles } from "./sunDirections";
@@ -13,7 +13,7 @@ const MAX_NOTES = 2;
 const HARDLY_MATTERS_MIN = 2;
 
 /** What the marked seat is set against: the other side, the seats beside a middle one, or nothing worth a figure. */
-export type Worth = { kind: "otherSide" | "beside"; seat: RatedSeat } | { kind: "hardlyMatters" };
+export type Worth = { kind: "otherSide" | "beside"; seat: RatedSeat } | { kind: "hardlyMatters" | "hardlyInAisle" };
 
 export type Advice = {
   seats: RatedSeat[];
@@ -45,26 +45,30 @@ export function adviseRider(outcome: TripOutcome, trafficSide: Side | null): Adv
     return { ...nothing, seats, hint, notes: ferryNotes(segments), driverSide };
   }
 
-  const reasons = reasonsFor(story);
-  const saysLowSun = reasons.flat().some(({ key }) => key === "leastSun.low");
-  const notes = findNotes({ ...story, reversalsMs: outcome.reversalsMs });
+  const notes = findNotes({ ...story, reversalsMs: outcome.reversalsMs }).slice(0, MAX_NOTES);
   return {
     seats,
     marked,
     twin: side === "either" && (vehicle === "bus" || vehicle === "train") ? across : null,
     worth: worthOf(story),
     hint: hintFor(story),
-    reasons,
+    reasons: reasonsFor(story, notes),
     moves,
-    notes: notes.filter(({ kind }) => !(saysLowSun && kind === "lowSun")).slice(0, MAX_NOTES),
+    notes,
     sunAnglesDeg: mainSunAngles(segments, side),
     driverSide,
   };
 }
 
-function worthOf({ marked, across }: Story): Worth {
+function worthOf({ side, marked, across, seats }: Story): Worth {
   // In whole minutes, as the plan shows them.
-  if (Math.abs(Math.round(marked.sunMin) - Math.round(across.sunMin)) <= HARDLY_MATTERS_MIN)
-    return { kind: "hardlyMatters" };
-  return { kind: marked.side ? "otherSide" : "beside", seat: across };
+  const isClose = (a: RatedSeat, b: RatedSeat): boolean =>
+    Math.abs(Math.round(a.sunMin) - Math.round(b.sunMin)) <= HARDLY_MATTERS_MIN;
+  if (!isClose(marked, across)) return { kind: marked.side ? "otherSide" : "beside", seat: across };
+  return {
+    kind:
+      side === "either" || isClose(windowBeside(marked, seats), windowBeside(across, seats))
+        ? "hardlyMatters"
+        : "hardlyInAisle",
+  };
 }

@@ -1,6 +1,6 @@
 import type { Vehicle } from "../../types/trip";
 import { compassDeg } from "../angles";
-import { seatOn } from "./seatChoice";
+import { isMuchShadier, windowBeside } from "./seatChoice";
 import { COMPASS, type Sentence } from "./sentences";
 import { looksShadier, type Story } from "./story";
 
@@ -22,7 +22,7 @@ const HINTS: Record<Vehicle, (story: Story) => Sentence[]> = {
 function windowOrAisle({ side, marked, across, seats }: Story): Sentence[] {
   if (side === "either") return [{ key: marked.outer ? "take.anyWindow" : "take.anyAisle" }];
   if (marked.outer) return [{ key: `take.window.${side}` }];
-  const [near, far] = [marked, across].map((seat) => seatOn(seat.side ?? side, { ...seat, outer: true }, seats));
+  const [near, far] = [marked, across].map((seat) => windowBeside(seat, seats));
   return [{ key: `take.aisle.${side}` }, ...(looksShadier(far, near) ? [] : [{ key: `windowSide.${side}` } as const])];
 }
 
@@ -55,8 +55,9 @@ function whereTheDriverIs({ side, driverSide }: Story): Sentence[] {
 }
 
 function placeOnBench(story: Story): Sentence[] {
-  const { side, marked, across } = story;
+  const { side, marked, across, seats } = story;
   if (side === "either") return marked.side ? leftToThePlan("take.anyEnd", story) : [{ key: "take.benchMiddle" }];
-  const isShaded = marked.band !== "most" && !looksShadier(across, marked);
+  const isShaded =
+    marked.band !== "most" && !looksShadier(across, marked) && !seats.some((seat) => isMuchShadier(seat, marked));
   return [{ key: `take.${isShaded ? "shadedEnd" : "benchEnd"}.${side}` }];
 }

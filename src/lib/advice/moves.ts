@@ -9,6 +9,8 @@ import { seatOn, type RatedSeat } from "./seatChoice";
 const CHANGE_COST_SEC = 10 * 60;
 /** Of two moments that are about as good, a stop is the easier. */
 const STOP_PREFERENCE_SEC = 30;
+/** While the sun reaches neither seat, the moment to move is when it crosses over. */
+const TIE_BREAK = 1e-4;
 
 export type Change = {
   atMs: number;
@@ -51,9 +53,9 @@ export function planMoves({ vehicle, legs }: TripOutcome, marked: RatedSeat, sea
         };
         worse.way = { ...better.way, costSec, changes: [...better.way.changes, change] };
       }
-      for (const { way, litShare } of sides) {
+      for (const { side, way, litShare } of sides) {
         const sunSec = litShare(segment) * segment.sunlitSec;
-        way.costSec += sunSec;
+        way.costSec += sunSec + (segment.exposure === side ? TIE_BREAK * segment.sunlitSec : 0);
         way.sunSec += sunSec;
       }
       afterM += segment.distanceM;
@@ -61,7 +63,9 @@ export function planMoves({ vehicle, legs }: TripOutcome, marked: RatedSeat, sea
   }
 
   const [{ way: best }] = sides.sort((a, b) => a.way.costSec - b.way.costSec);
-  if (best.changes.length === 0 || best.costSec >= marked.sunMin * 60) return null;
+  // Staying in another seat of the row may be better still.
+  const stayingMin = Math.min(...seats.flatMap(({ row, sunMin }) => (row === marked.row ? sunMin : [])));
+  if (best.changes.length === 0 || best.costSec >= stayingMin * 60) return null;
   return {
     start: seatOn(best.startSide, marked, seats),
     changes: best.changes,

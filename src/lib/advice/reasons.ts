@@ -3,6 +3,7 @@ import { CABINS } from "../seats/cabins";
 import { litShareOf } from "../seats/seatSun";
 import { sum } from "../trip/timing";
 import { isSunlit, otherSide, secondsOf, sunlitSide } from "../trip/verdict";
+import type { Note } from "./notes";
 import { isMuchShadier, passengerSeats, seatOn, shadiest } from "./seatChoice";
 import type { Cause, Sentence } from "./sentences";
 import { longestSpell, periodOf } from "./spells";
@@ -14,7 +15,6 @@ const LENGTHWISE_DEG = 45;
 const IN_THE_EYES_MAX_DEG = 50;
 /** Under this, sun gets below the far windows' tops and across the vehicle. */
 const CROSSING_MAX_DEG = 30;
-const WORTH_A_WORD_MIN = 2;
 /** A window needs a shade when it lights this much of the rider beside it. */
 const SHADE_FROM_SHARE = 0.2;
 
@@ -22,19 +22,22 @@ const isAhead = ({ relAngleDeg }: Segment): boolean => Math.abs(relAngleDeg) <= 
 const isBehind = ({ relAngleDeg }: Segment): boolean => Math.abs(relAngleDeg) >= 180 - LENGTHWISE_DEG;
 
 /** Up to two lines under the hint: how the sun gets in, and what is particular to the vehicle. */
-export function reasonsFor(story: Story): Sentence[][] {
-  return [howSunGetsIn(story), DEPTH[story.vehicle](story)].filter((line) => line.length > 0);
+export function reasonsFor(story: Story, notes: Note[]): Sentence[][] {
+  return [howSunGetsIn(story, notes), DEPTH[story.vehicle](story, notes)].filter((line) => line.length > 0);
 }
 
-function howSunGetsIn(story: Story): Sentence[] {
+function howSunGetsIn(story: Story, notes: Note[]): Sentence[] {
   const { vehicle, side, marked, across, segments } = story;
   const least = shadiest(passengerSeats(story));
-  const cause = causeOf(story);
+  const found = causeOf(story);
+  // The note on low sun has said as much already.
+  const cause = found === "low" && notes.some(({ kind }) => kind === "lowSun") ? undefined : found;
   const raysDisagree = marked.side !== null && looksShadier(across, marked);
-  const isFromBehind =
-    (vehicle === "car" || vehicle === "auto") && cause === "behind" && marked.sunMin >= WORTH_A_WORD_MIN;
+  const isFromBehind = (vehicle === "car" || vehicle === "auto") && cause === "behind" && marked.band !== "little";
+  // An approximate plan shows only bands.
+  const isSeenToBeLess = story.approximate ? least.band !== marked.band : looksShadier(least, marked);
 
-  if (isMuchShadier(least, marked) || ((raysDisagree || isFromBehind) && looksShadier(least, marked))) {
+  if (isMuchShadier(least, marked) || ((raysDisagree || isFromBehind) && isSeenToBeLess)) {
     const seatId = vehicle === "car" && least.row === "front" ? "frontPassenger" : least.id;
     return [{ key: `leastSun.${cause ?? (marked.outer && !least.outer ? "inward" : "slant")}`, seatId }];
   }
@@ -59,20 +62,22 @@ function causeOf({ vehicle, marked, segments }: Story): Cause | undefined {
   return causes.find(([, isOfIt]) => minutesOf(segments.filter(isOfIt)) > marked.sunMin / 2)?.[0];
 }
 
-const DEPTH: Record<Vehicle, (story: Story) => Sentence[]> = {
+const DEPTH: Record<Vehicle, (story: Story, notes: Note[]) => Sentence[]> = {
   bus: ({ side, driverSide }) =>
     driverSide && side !== "either" ? [{ key: side === driverSide ? "bus.awayFromDoor" : "bus.doorSide" }] : [],
-  train: (story) => [...wayToFace(story), ...tunnelsOrReversal(story)],
+  train: (story, notes) => [...wayToFace(story, notes), ...tunnelsOrReversal(story)],
   car: windowToShade,
   auto: () => [],
 };
 
-function wayToFace({ segments }: Story): Sentence[] {
+function wayToFace({ segments }: Story, notes: Note[]): Sentence[] {
   const sunlit = segments.filter(isSunlit);
   const inTheEyes = sunlit.filter(({ sunElevationDeg }) => sunElevationDeg <= IN_THE_EYES_MAX_DEG);
   const isMostly = (where: (segment: Segment) => boolean): boolean =>
     secondsOf(inTheEyes.filter(where)) * 2 > secondsOf(sunlit);
-  return isMostly(isAhead) ? [{ key: "train.faceBack" }] : isMostly(isBehind) ? [{ key: "train.faceForward" }] : [];
+  if (isMostly(isAhead)) return [{ key: "train.faceBack" }];
+  // It would turn the rider towards that glare.
+  return isMostly(isBehind) && !notes.some(({ kind }) => kind === "glare") ? [{ key: "train.faceForward" }] : [];
 }
 
 function tunnelsOrReversal({ approximate, side, segments }: Story): Sentence[] {

@@ -57,6 +57,11 @@ export function seatOn(side: Side, seat: RatedSeat, seats: RatedSeat[]): RatedSe
   return seats.find((other) => other.side === side && other.row === seat.row && other.outer === outer) ?? seat;
 }
 
+/** For a window seat, itself. */
+export function windowBeside(seat: RatedSeat, seats: RatedSeat[]): RatedSeat {
+  return seat.side ? seatOn(seat.side, { ...seat, outer: true }, seats) : seat;
+}
+
 /** Never the driver's. With the driver's side unknown, either of a car's front seats could be. */
 export function passengerSeats({ vehicle, seats }: Seating): RatedSeat[] {
   const frontIsOff = vehicle === "car" && !seats.some((seat) => seat.isDriver);

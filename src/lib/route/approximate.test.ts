@@ -1,19 +1,25 @@
 import { at, grid, leg, pathOf, ride, segmentsOf } from "../testing/trips";
 import { backwardsPath, straightPath } from "./approximate";
 
+test("a straight path has one leg for each hop", () => {
+  const path = straightPath({ origin: at(0, 0), stops: [at(1, 0)], destination: at(1, 1), vehicle: "bus" });
+  expect(path).toMatchObject({
+    approximate: true,
+    legs: [{ points: [at(0, 0), at(1, 0)], distanceM: 111_195 }, { points: [at(1, 0), at(1, 1)] }],
+  });
+});
+
 test.each([
-  ["bus", 40],
-  ["train", 70],
-  ["car", 60],
-  ["auto", 25],
-])("a straight %s path runs at %i km/h", (vehicle, kmh) => {
-  const path = straightPath({ origin: at(0, 0), stops: [at(1, 0)], destination: at(1, 1), vehicle });
-  expect(path.approximate).toBe(true);
-  expect(path.legs.map((each) => each.points)).toEqual([
-    [at(0, 0), at(1, 0)],
-    [at(1, 0), at(1, 1)],
-  ]);
-  expect(path.legs[0]).toMatchObject({ distanceM: 111_195, durationSec: Math.round((111.195 / kmh) * 3600) });
+  ["a hop of two stops by bus", "bus", 0.6, 1, 4],
+  ["a bus across town", "bus", 3, 12, 20],
+  ["a coach between cities", "bus", 300, 240, 360],
+  ["a suburban train", "train", 20, 20, 35],
+  ["a day's train", "train", 600, 360, 600],
+])("%s takes about as long as timetables say", (_, vehicle, km, leastMin, mostMin) => {
+  const [origin, destination] = grid([0, 0], [0, km * 1000]);
+  const minutes = straightPath({ origin, stops: [], destination, vehicle }).legs[0].durationSec / 60;
+  expect(minutes).toBeGreaterThan(leastMin);
+  expect(minutes).toBeLessThan(mostMin);
 });
 
 describe("backwardsPath", () => {

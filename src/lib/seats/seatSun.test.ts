@@ -59,3 +59,17 @@ test("a train at 46° lights eight points of the window rider and one of the nex
 test("low sun crosses the whole bench of an auto", () => {
   expect(Math.min(...sunPerSeat(CABINS.auto, [fixedSun(80, 5)]).map((seat) => seat.sunMin))).toBeGreaterThan(8);
 });
+
+test("a cabin whose seats and openings are on one side only is traced as it is", () => {
+  const seats = [
+    { id: "near", x: 0.5, y: 0 },
+    { id: "far", x: -0.2, y: 0 },
+  ];
+  const minutes = (cabin, sun) => sunPerSeat({ ...CUBE, seats, ...cabin }, [sun]).map(({ sunMin }) => sunMin);
+  // At 45° a ray meets the right wall 1.5 m up from the near seat, and the roof from the far one.
+  expect([minutes(side, fixedSun(90, 45)), minutes(side, fixedSun(-90, 30))]).toEqual([
+    [10, 0],
+    [0, 10],
+  ]);
+  expect(minutes({ frontOpening: { ...pane, x: [0.3, 0.9] } }, fixedSun(0, 30))).toEqual([10, 0]);
+});

@@ -60,3 +60,44 @@ export const anyPath = pathFrom(
     lng: fc.oneof(between(-180, 180), fc.constantFrom(180, -180, 179.999)),
   }),
 );
+
+const bend = fc.record({
+  turnDeg: between(-70, 70),
+  km: between(1, 12),
+  inTunnel: fc.noBias(fc.integer({ min: 0, max: 11 })).map((one) => one === 0),
+});
+const windingLegPlan = fc.record({
+  bends: fc.array(bend, { minLength: 1, maxLength: 7 }),
+  turnsBack: fc.boolean(),
+  kmh: between(20, 70),
+  waitSec: fc.constantFrom(0, 0, 0, 2700),
+});
+
+/** Mostly by day: bends, tunnels, stops with and without a wait, and stops at which the way doubles back. */
+export const windingTrip = fc
+  .record({
+    start: fc.record({ lat: between(-55, 60), lng: between(-15, 15) }),
+    headingDeg: between(0, 360),
+    plans: fc.array(windingLegPlan, { minLength: 1, maxLength: 3 }),
+    day: fc.noBias(fc.integer({ min: 1, max: 365 })),
+    minute: fc.noBias(fc.integer({ min: 300, max: 1100 })),
+    vehicle: fc.noBias(fc.constantFrom(...VEHICLES)),
+    trafficSide: fc.noBias(fc.constantFrom("left", "right", null)),
+  })
+  .map(({ start, headingDeg, plans, day, minute, vehicle, trafficSide }) => {
+    let [here, heading] = [start, (headingDeg * Math.PI) / 180];
+    const legs = plans.map(({ bends, turnsBack, kmh }): PathLeg => {
+      const points = [here];
+      bends.forEach(({ turnDeg, km }, i) => {
+        heading += i === 0 && turnsBack ? Math.PI : (turnDeg * Math.PI) / 180;
+        const [north, east] = [Math.cos(heading), Math.sin(heading) / Math.cos((here.lat * Math.PI) / 180)];
+        points.push((here = { lat: here.lat + (north * km) / 111, lng: here.lng + (east * km) / 111 }));
+      });
+      const km = bends.reduce((total, each) => total + each.km, 0);
+      const tunnels = bends.flatMap(({ inTunnel }, i): [number, number][] => (inTunnel ? [[i, i + 1]] : []));
+      return { points, tunnels, distanceM: km * 1000, durationSec: Math.round((km * 3600) / kmh) };
+    });
+    const departureAt = new Date(Date.UTC(2027, 0, day, 0, minute)).toISOString();
+    const waitsSec = plans.slice(1).map(({ waitSec }) => waitSec);
+    return { path: { approximate: false, legs }, timing: { vehicle, departureAt, waitsSec }, trafficSide };
+  });

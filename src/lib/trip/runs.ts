@@ -4,6 +4,8 @@ import { endMsOf } from "./verdict";
 /** What the map and the timeline call a segment. */
 export type Light = Exposure | "tunnel" | "ferry";
 
+export const LIGHTS: Light[] = ["left", "right", "ahead_behind", "tunnel", "ferry", "none_night"];
+
 /** Neighbouring segments of one leg in the same light. A reversal ends it. */
 export type Run = { legIndex: number; light: Light; startMs: number; endMs: number; segments: Segment[] };
 

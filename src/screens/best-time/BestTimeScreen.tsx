@@ -1,13 +1,13 @@
 import { useMemo, useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { ApproximateNotice } from "@/components/ApproximateNotice";
-import { BelowTheFold } from "@/components/BelowTheFold";
+import { AfterFirstPaint } from "@/components/AfterFirstPaint";
 import { Page } from "@/components/Page";
 import { Panel } from "@/components/Panel";
 import { useNow } from "@/components/useNow";
 import { WithRoute } from "@/components/WithRoute";
 import { Words } from "@/components/Words";
+import { useLanguage } from "@/i18n";
 import { DOT } from "@/i18n/phrases";
 import { pickBestDeparture, scanSeats, type Departure, type ScanWindow } from "@/lib";
 import { feasible } from "@/state/answer";
@@ -32,7 +32,7 @@ export function BestTimeScreen({ route: { params }, navigation }: ScreenProps<"B
 type Props = { request: TripRequest; path: RoutePath; onOpen: (departureMs: number) => void };
 
 function BestTime({ request, path, onOpen }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const say = usePhrases();
   const clock = useTripClock(request);
   const [window, setWindow] = useState<ScanWindow>({ windowHours: 6, stepMin: 30 });
@@ -95,10 +95,10 @@ function BestTime({ request, path, onOpen }: Props): ReactElement {
         </View>
         {departures.map(barFor)}
       </Panel>
-      <BelowTheFold>
+      <AfterFirstPaint>
         {approximate && <ApproximateNotice />}
         <WindowPanel window={window} onChange={setWindow} />
-      </BelowTheFold>
+      </AfterFirstPaint>
     </Page>
   );
 }

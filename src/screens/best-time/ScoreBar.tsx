@@ -1,8 +1,8 @@
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import Svg, { Rect } from "react-native-svg";
 import { Tap } from "@/components/Tap";
 import { Words } from "@/components/Words";
+import { Rect, Svg } from "@/components/vector";
 import { useLanguage } from "@/i18n";
 import { FIELD_RADIUS, SPACE } from "@/theme/metrics";
 import { usePalette } from "@/theme/palette";
@@ -26,7 +26,7 @@ export type BarProps = {
 };
 
 /** Bars lie on their side, so that each has room for its words and for a thumb. */
-export const ScoreBar = memo(function ScoreBar({
+export function ScoreBar({
   time,
   tags,
   verdict,
@@ -47,11 +47,9 @@ export const ScoreBar = memo(function ScoreBar({
 
   return (
     <Tap testID={isBest ? "best-bar" : "bar"} onPress={onPress} style={[styles.row, frame]}>
-      <Words look="small" tone={isBest ? "accent" : "faintInk"} style={styles.time}>
-        <Words look="strong" tone={isGone ? "faintInk" : "ink"}>
-          {time}
-        </Words>
-        {tags && `\n${tags}`}
+      <Words look="strong" tone={isGone ? "faintInk" : "ink"} style={styles.time}>
+        {time}
+        {tags && <Words look="small" tone={isBest ? "accent" : "faintInk"}>{`\n${tags}`}</Words>}
       </Words>
       <View style={styles.middle}>
         <Words look="small">{verdict}</Words>
@@ -71,7 +69,7 @@ export const ScoreBar = memo(function ScoreBar({
       </Words>
     </Tap>
   );
-});
+}
 
 export const COLUMNS = StyleSheet.create({
   time: { width: "29%" },

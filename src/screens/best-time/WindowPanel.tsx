@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { ChoiceField } from "@/components/ChoiceField";
 import { Panel } from "@/components/Panel";
+import { useLanguage } from "@/i18n";
 import { candidateCount, MAX_CANDIDATES, type ScanWindow } from "@/lib";
 import { usePhrases } from "@/state/wording";
 
@@ -18,7 +18,7 @@ export function WindowPanel({
   window: ScanWindow;
   onChange: (window: ScanWindow) => void;
 }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const say = usePhrases();
 
   /** A wider window takes the next step that still fits. */

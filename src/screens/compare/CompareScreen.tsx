@@ -1,12 +1,12 @@
 import { useMemo, useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { ActionButton } from "@/components/ActionButton";
 import { ApproximateNotice } from "@/components/ApproximateNotice";
-import { BelowTheFold } from "@/components/BelowTheFold";
+import { AfterFirstPaint } from "@/components/AfterFirstPaint";
 import { DepartureField } from "@/components/DepartureField";
 import { Page } from "@/components/Page";
 import { Panel } from "@/components/Panel";
 import { WithRoute } from "@/components/WithRoute";
+import { useLanguage } from "@/i18n";
 import { adviseRider } from "@/lib";
 import { tripFor } from "@/state/answer";
 import { useComparedTimes } from "@/state/comparisons";
@@ -30,7 +30,7 @@ export function CompareScreen({ route: { params }, navigation }: ScreenProps<"Co
 type Props = { request: TripRequest; path: RoutePath; onOpen: (request: TripRequest) => void };
 
 function Comparison({ request, path, onOpen }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const clock = useTripClock(request);
   const [timesMs, setTimes] = useComparedTimes(request);
   const [nextMs, setNextMs] = useState(() => anHourAfter(Math.max(...timesMs)));
@@ -58,13 +58,13 @@ function Comparison({ request, path, onOpen }: Props): ReactElement {
         onOpen={onOpen}
         onRemove={(goneMs) => setTimes(timesMs.filter((atMs) => atMs !== goneMs))}
       />
-      <BelowTheFold>
+      <AfterFirstPaint>
         <Panel>
           <DepartureField label={t("compare.another")} origin={request.origin} utcMs={nextMs} onChange={setNextMs} />
           <ActionButton kind="solid" label={t("compare.add")} onPress={add} />
         </Panel>
         {path.approximate && <ApproximateNotice />}
-      </BelowTheFold>
+      </AfterFirstPaint>
     </Page>
   );
 }

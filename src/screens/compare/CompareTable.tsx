@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Panel } from "@/components/Panel";
 import { IconTap, Tap } from "@/components/Tap";
 import { useSingleTap } from "@/components/useSingleTap";
 import { Words } from "@/components/Words";
+import { useLanguage } from "@/i18n";
 import type { RatedSeat } from "@/lib";
 import { verdictOf, type Trip } from "@/state/answer";
 import { usePhrases } from "@/state/wording";
@@ -24,7 +24,7 @@ type Props = {
 
 /** A column for each time. Each measure's name has a line of its own, which leaves the columns the whole width. */
 export function CompareTable({ columns, clock, onOpen, onRemove }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const { accentWash, faintInk } = usePalette();
   const say = usePhrases();
   const remove = useSingleTap(onRemove);

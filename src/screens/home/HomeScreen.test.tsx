@@ -1,5 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import { Linking } from "react-native";
+import { KeyboardAvoidingView, Linking, Platform, TextInput } from "react-native";
 import { goOffline, location, relay } from "../../../testing/device";
 import { button, expectNoText, expectText, fill, launch, pick, tap, type, wait } from "../../../testing/phoneRider";
 import { FIXED_PLACES } from "../../../testing/standIn";
@@ -40,6 +40,15 @@ describe("Use my location", () => {
     await pick(/^From,/, "Rome");
     expect(button("From, Rome")).toBeOnTheScreen();
     expectNoText(/Location access is not allowed/);
+  });
+
+  test("refuses a position that is only known to kilometres", async () => {
+    location.getCurrentPositionAsync.mockResolvedValue({
+      coords: { latitude: 9.97, longitude: 76.29, accuracy: 3000 },
+    });
+    await tap("Use my location");
+    expectText(/too rough/);
+    expect(button("From, Choose a starting point")).toBeOnTheScreen();
   });
 
   test("says when location is turned off", async () => {
@@ -96,6 +105,26 @@ describe("place search", () => {
     await replyLate({ data: [rome] });
     expectText(london.name);
     expectNoText(rome.name);
+  });
+
+  test("while a search is slow, it says so, and the old rows are gone", async () => {
+    await type("Rom");
+    hold(relay.suggest);
+    await type("Lon");
+    expectText("Searching");
+    expectNoText(rome.name);
+  });
+
+  test("looks first near the other end, and says only roughly where that is", async () => {
+    fill({ origin: null, destination: kochi });
+    await type("Rom");
+    expect(relay.suggest.mock.lastCall[1].near).toEqual({ lat: 9.97, lng: 76.29 });
+  });
+
+  test("takes the focus once the sheet is up, as Android needs, and makes room for the keyboard", async () => {
+    expect(screen.getByLabelText("Search for a place").props.autoFocus).toBe(Platform.OS !== "android");
+    expect(TextInput.prototype.focus).toHaveBeenCalled();
+    expect(screen.UNSAFE_getByType(KeyboardAvoidingView).props.behavior).toBe("padding");
   });
 
   test("a slow search can be retried", async () => {

@@ -1,10 +1,10 @@
 import { useCallback, useRef, useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import type { ScrollView } from "react-native";
 import { ActionButton } from "@/components/ActionButton";
 import { Page } from "@/components/Page";
 import { Trouble } from "@/components/Remark";
 import { useNow } from "@/components/useNow";
+import { useLanguage } from "@/i18n";
 import { findPlaceClash } from "@/lib";
 import { relay } from "@/services/relay";
 import {
@@ -19,7 +19,7 @@ import {
 } from "@/state/draft";
 import { notify } from "@/state/notify";
 import { newRequest } from "@/state/requests";
-import { prepareFromCache, unlessSlow } from "@/state/routes";
+import { prepareFromCache, startRoute, unlessSlow } from "@/state/routes";
 import type { ScreenProps } from "@/types/screens";
 import type { RecentSearch } from "@/types/trip";
 import { JourneyPanel } from "./JourneyPanel";
@@ -28,10 +28,11 @@ import { RecentTrips } from "./RecentTrips";
 import { RoutePanel } from "./RoutePanel";
 
 export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const draft = useDraft();
   const nowMs = useNow();
   const page = useRef<ScrollView>(null);
+  const isOpening = useRef(false);
   /** A time that the last recent put into the form, which the next one may replace. */
   const borrowedTime = useRef<string | null>(null);
   // The slot outlives the sheet, which keeps its title while it slides away.
@@ -42,8 +43,13 @@ export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactElement {
   const clash = itinerary && findPlaceClash(itinerary);
   const isReady = itinerary && !clash && !draftFault(draft, nowMs);
 
-  function analyse(): void {
-    if (itinerary) navigation.navigate("Result", { request: newRequest(itinerary, draftPlan(draft, Date.now())) });
+  async function analyse(): Promise<void> {
+    if (!itinerary || isOpening.current) return;
+    const request = newRequest(itinerary, draftPlan(draft, Date.now()));
+    isOpening.current = true;
+    await startRoute(request);
+    isOpening.current = false;
+    navigation.navigate("Result", { request });
   }
 
   const reuse = useCallback(
@@ -70,7 +76,7 @@ export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactElement {
       <RoutePanel onPick={(slot) => setSearch({ slot, open: true })} />
       <JourneyPanel nowMs={nowMs} />
       {clash && <Trouble text={t(clash === "ends" ? "home.sameEnds" : "home.sameNeighbours")} />}
-      <ActionButton kind="solid" label={t("home.analyse")} disabled={!isReady} onPress={analyse} />
+      <ActionButton kind="solid" label={t("home.analyse")} disabled={!isReady} onPress={() => void analyse()} />
       <RecentTrips nowMs={nowMs} onReuse={reuse} />
       <PlaceSearchSheet
         {...search}

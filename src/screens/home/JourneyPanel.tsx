@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { ActionButton } from "@/components/ActionButton";
 import { ArrivalField } from "@/components/ArrivalField";
 import { ChoiceField } from "@/components/ChoiceField";
 import { DepartureField } from "@/components/DepartureField";
 import { Panel } from "@/components/Panel";
+import { useLanguage } from "@/i18n";
 import { draftArrivalMs, draftFault, draftPlan, setDeparture, setWait, useDraft } from "@/state/draft";
 import { usePhrases } from "@/state/wording";
 import { SPACE } from "@/theme/metrics";
@@ -17,7 +17,7 @@ const steps = (from: number, to: number, by: number): number[] =>
 const WAITS = [...steps(0, 60, 5), ...steps(60, 240, 15), ...steps(240, 1500, 60)];
 
 export function JourneyPanel({ nowMs }: { nowMs: number }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const say = usePhrases();
   const draft = useDraft();
   const [wantsArrival, setWantsArrival] = useState(false);

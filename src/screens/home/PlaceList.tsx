@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { LineIcon, type IconName } from "@/components/LineIcon";
 import { Tap } from "@/components/Tap";
 import { Words } from "@/components/Words";
+import { useLanguage } from "@/i18n";
 import { DOT } from "@/i18n/phrases";
 import { usePhrases } from "@/state/wording";
 import { SPACE } from "@/theme/metrics";
@@ -22,7 +22,7 @@ const ICONS: Record<PlaceKind, IconName> = {
 };
 
 export function PlaceList({ places, onChoose }: { places: Place[]; onChoose: (place: Place) => void }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const { line, faintInk } = usePalette();
   const say = usePhrases();
 

@@ -1,5 +1,4 @@
 import { useRef, useState, type ReactElement, type Ref } from "react";
-import { useTranslation } from "react-i18next";
 import { Platform, ScrollView, StyleSheet, TextInput, View } from "react-native";
 import { ActionButton } from "@/components/ActionButton";
 import { useFieldBox } from "@/components/FieldFrame";
@@ -7,6 +6,7 @@ import { LineIcon } from "@/components/LineIcon";
 import { Trouble, Waiting } from "@/components/Remark";
 import { Sheet } from "@/components/Sheet";
 import { Words } from "@/components/Words";
+import { useLanguage } from "@/i18n";
 import type { Problem } from "@/services/placeRouteService";
 import { useDraft, type Draft, type PlaceSlot } from "@/state/draft";
 import { recentPlaces, useRecents } from "@/state/recents";
@@ -36,7 +36,7 @@ export function PlaceSearchSheet({
   onClose,
   ...chooser
 }: Chooser & { open: boolean; onClose: () => void }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const input = useRef<TextInput>(null);
   const { slot } = chooser;
   const title = typeof slot === "number" ? t("home.stop", { number: slot + 1 }) : t(`home.${slot}`);
@@ -54,7 +54,7 @@ function otherEnd({ origin, destination }: Draft, slot: PlaceSlot): Place | null
 }
 
 function PlaceSearch({ slot, onChoose, input }: Chooser & { input: Ref<TextInput> }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const palette = usePalette();
   const say = usePhrases();
   const [text, setText] = useState("");

@@ -1,6 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import { memo, useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
+import { memo, useDeferredValue, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { ActionButton } from "@/components/ActionButton";
 import { Direction } from "@/components/Direction";
@@ -9,6 +8,7 @@ import { Panel } from "@/components/Panel";
 import { IconTap, Tap } from "@/components/Tap";
 import { useSingleTap } from "@/components/useSingleTap";
 import { Words } from "@/components/Words";
+import { useLanguage } from "@/i18n";
 import { DOT } from "@/i18n/phrases";
 import { forgetAllTrips, forgetTrip, useRecents } from "@/state/recents";
 import { useSideAt } from "@/state/sideNow";
@@ -23,8 +23,8 @@ import { useSwipeGuard } from "./useSwipeGuard";
 type Props = { nowMs: number; onReuse: (recent: RecentSearch) => void };
 
 export function RecentTrips({ nowMs, onReuse }: Props): ReactElement {
-  const { t } = useTranslation();
-  const latest = useRecents((state) => state.recents);
+  const { t } = useLanguage();
+  const latest = useDeferredValue(useRecents((state) => state.recents));
   const forget = useSingleTap(forgetTrip);
   // A search adds its row just as Result opens, and Result must not wait for it.
   const [recents, setRecents] = useState(latest);
@@ -60,7 +60,7 @@ type RowProps = Pick<Props, "onReuse"> & {
 };
 
 const RecentRow = memo(function RecentRow({ recent, divided, departureMs, onReuse, forget }: RowProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const palette = usePalette();
   const say = usePhrases();
   const usedMs = Date.parse(recent.usedAt);

@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { Linking, Platform, StyleSheet, View } from "react-native";
 import { ActionButton } from "@/components/ActionButton";
 import { Panel } from "@/components/Panel";
 import { Trouble } from "@/components/Remark";
 import { IconTap } from "@/components/Tap";
 import { Words } from "@/components/Words";
+import { useLanguage } from "@/i18n";
 import { swapEnds, useDraft, type PlaceSlot } from "@/state/draft";
 import { useMyLocation } from "@/state/myLocation";
 import { notify } from "@/state/notify";
@@ -15,7 +15,7 @@ import { PlaceRow } from "./PlaceRow";
 import { StopList } from "./StopList";
 
 export function RoutePanel({ onPick }: { onPick: (slot: PlaceSlot) => void }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const { origin, stops, destination, vehicle } = useDraft();
   const { status, locate } = useMyLocation();
   const full = stops.length >= MAX_STOPS;

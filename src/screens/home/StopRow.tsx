@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { IconTap } from "@/components/Tap";
+import { useLanguage } from "@/i18n";
 import { moveStop } from "@/state/draft";
 import { usePalette } from "@/theme/palette";
 import type { Place } from "@/types/trip";
@@ -12,7 +12,7 @@ export type StopProps = { place: Place; index: number; movable: boolean; onPick:
 type Props = StopProps & { wrapGrip?: (grip: ReactElement, onDragStart: () => void) => ReactElement };
 
 export function StopRow({ place, index, movable, onPick, onRemove, wrapGrip = (grip) => grip }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const { faintInk } = usePalette();
   const number = index + 1;
   const { noteSwipe, pressProps } = useSwipeGuard(() => moveStop(index, index === 0 ? 1 : index - 1));

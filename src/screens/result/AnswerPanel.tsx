@@ -1,14 +1,14 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { ApproximateNotice } from "@/components/ApproximateNotice";
-import { BelowTheFold } from "@/components/BelowTheFold";
+import { AfterFirstPaint } from "@/components/AfterFirstPaint";
 import type { IconName } from "@/components/LineIcon";
 import { Panel } from "@/components/Panel";
 import { Phrased } from "@/components/Phrased";
 import { Remark } from "@/components/Remark";
 import { useAnnouncement } from "@/components/useAnnouncement";
 import { Words } from "@/components/Words";
+import { useLanguage } from "@/i18n";
 import type { Advice, Note } from "@/lib";
 import { verdictOf, type Trip } from "@/state/answer";
 import { useAdviceWords, usePhrases } from "@/state/wording";
@@ -39,7 +39,7 @@ export function AnswerPanel({
   advice: Advice;
   onAskArrival: () => void;
 }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const { line } = usePalette();
   const say = usePhrases();
   const words = useAdviceWords(trip, advice);
@@ -58,7 +58,7 @@ export function AnswerPanel({
       </View>
       {trip.approximate && <ApproximateNotice />}
       <RideView trip={trip} advice={advice} />
-      <BelowTheFold>
+      <AfterFirstPaint>
         <ArrivalPrompt trip={trip} onPress={onAskArrival} />
         <View testID="reasons" style={[styles.reasons, { borderColor: line }]}>
           {words.moves && <MovesBlock {...words.moves} />}
@@ -82,7 +82,7 @@ export function AnswerPanel({
             )}
           </View>
         </View>
-      </BelowTheFold>
+      </AfterFirstPaint>
     </Panel>
   );
 }

@@ -1,9 +1,9 @@
 import { useMemo, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Remark } from "@/components/Remark";
 import { Tap } from "@/components/Tap";
 import { Words } from "@/components/Words";
+import { useLanguage } from "@/i18n";
 import { sideHangsOnArrival } from "@/lib";
 import type { Trip } from "@/state/answer";
 import { FIELD_RADIUS, SPACE } from "@/theme/metrics";
@@ -11,7 +11,7 @@ import { usePalette } from "@/theme/palette";
 
 /** Asks for the arrival where the side hangs on it, or where the one given was refused. */
 export function ArrivalPrompt({ trip, onPress }: { trip: Trip; onPress: () => void }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const { accentWash } = usePalette();
   const { path, request, analysis, timeFault } = trip;
   const matters = useMemo(() => sideHangsOnArrival(path, request, analysis.overallSide), [path, request, analysis]);

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Remark } from "@/components/Remark";
 import { Words } from "@/components/Words";
+import { useLanguage } from "@/i18n";
 import { metresBetween } from "@/lib";
 import { usePhrases } from "@/state/wording";
 import { NEGLIGIBLE_GAP_METRES } from "@/types/limits";
@@ -9,7 +9,7 @@ import type { Leg, Place, Position } from "@/types/trip";
 
 /** Where a leg really starts and ends: its stations, and any gap to the rider's places. */
 export function LegEnds({ leg: { from, to, fromStation, toStation, points } }: { leg: Leg }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const say = usePhrases();
   const station = (name: string | undefined, place: Place): string => (name ? say.isolate(name) : say.name(place));
   function gap(end: "startsAway" | "endsAway", point: Position, place: Place): string | false {

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Panel } from "@/components/Panel";
 import { Remark } from "@/components/Remark";
 import { Words } from "@/components/Words";
+import { useLanguage } from "@/i18n";
 import { DOT } from "@/i18n/phrases";
 import { otherSide } from "@/lib";
 import type { Trip } from "@/state/answer";
@@ -12,7 +12,7 @@ import { LegEnds } from "./LegEnds";
 
 /** Each leg's own answer, for someone who rides only that. It tells no one to move. */
 export function LegPanels({ trip }: { trip: Trip }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const say = usePhrases();
   const clock = useTripClock(trip.request);
   const { request, approximate, analysis } = trip;

@@ -1,10 +1,10 @@
 import { useRef, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import type { ScrollView } from "react-native";
-import { BelowTheFold } from "@/components/BelowTheFold";
+import { AfterFirstPaint } from "@/components/AfterFirstPaint";
 import { Page } from "@/components/Page";
 import { WithRoute } from "@/components/WithRoute";
 import { Words } from "@/components/Words";
+import { useLanguage } from "@/i18n";
 import { tripFor, useAdvice, type Trip } from "@/state/answer";
 import { carryTimesBack } from "@/state/retime";
 import type { ScreenProps } from "@/types/screens";
@@ -30,7 +30,7 @@ function Answer({
   route,
   navigation,
 }: ScreenProps<"Result"> & { trip: Trip; cached: boolean }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const advice = useAdvice(trip);
   const page = useRef<ScrollView>(null);
 
@@ -40,16 +40,23 @@ function Answer({
   }
 
   return (
-    <Page ref={page} footer={<TripActions trip={trip} advice={advice} navigation={navigation} />}>
+    <Page
+      ref={page}
+      footer={
+        <AfterFirstPaint>
+          <TripActions trip={trip} advice={advice} navigation={navigation} />
+        </AfterFirstPaint>
+      }
+    >
       <TripHeading trip={trip} cached={cached} />
       <AnswerPanel trip={trip} advice={advice} onAskArrival={() => page.current?.scrollToEnd()} />
-      <BelowTheFold>
+      <AfterFirstPaint>
         {trip.legs.length > 1 && <LegPanels trip={trip} />}
         <WhenPanel {...route.params} trip={trip} onChange={retime} />
         <Words look="small" tone="faintInk" centred>
           {t("app.credit")}
         </Words>
-      </BelowTheFold>
+      </AfterFirstPaint>
     </Page>
   );
 }

@@ -1,8 +1,9 @@
 import { useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { AfterFirstPaint } from "@/components/AfterFirstPaint";
 import { Tap } from "@/components/Tap";
 import { Words } from "@/components/Words";
+import { useLanguage } from "@/i18n";
 import { endMsOf, segmentAt, type Advice } from "@/lib";
 import type { Trip } from "@/state/answer";
 import { SeatPlan } from "./seat-plan/SeatPlan";
@@ -10,7 +11,7 @@ import { SunStrip, type Moment } from "./SunStrip";
 
 /** The plan and its strip. The chosen moment lives here, so that a drag draws nothing else again. */
 export function RideView({ trip, advice }: { trip: Trip; advice: Advice }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const [chosen, setChosen] = useState<{ trip: Trip; atMs: number | null }>({ trip, atMs: null });
   const atMs = chosen.trip === trip ? chosen.atMs : null;
   const choose = (next: number | null): void => setChosen({ trip, atMs: next });
@@ -32,7 +33,9 @@ export function RideView({ trip, advice }: { trip: Trip; advice: Advice }): Reac
           </Words>
         </Tap>
       )}
-      {advice.marked && <SunStrip trip={trip} seat={advice.marked} moment={moment} onMove={choose} />}
+      <AfterFirstPaint>
+        {advice.marked && <SunStrip trip={trip} seat={advice.marked} moment={moment} onMove={choose} />}
+      </AfterFirstPaint>
     </View>
   );
 }

@@ -1,11 +1,11 @@
 import { useMemo, useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View, type GestureResponderEvent, type ViewStyle } from "react-native";
 import { Direction } from "@/components/Direction";
 import { IconTap } from "@/components/Tap";
 import { TimeBands, type TimeBand } from "@/components/TimeBands";
 import { useAnnouncement } from "@/components/useAnnouncement";
 import { Words } from "@/components/Words";
+import { useLanguage } from "@/i18n";
 import { DOT } from "@/i18n/phrases";
 import { bandAt, endMsOf, lightOf, type RatedSeat } from "@/lib";
 import type { Trip } from "@/state/answer";
@@ -24,7 +24,7 @@ type Props = { trip: Trip; seat: RatedSeat; moment: Moment | null; onMove: (atMs
 
 /** When the sun is on the marked seat. Dragging or stepping along it chooses the moment that the plan shows. */
 export function SunStrip({ trip, seat, moment, onMove }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const palette = usePalette();
   const say = usePhrases();
   const clock = useTripClock(trip.request);

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { LineIcon, type IconName } from "@/components/LineIcon";
 import { Tap } from "@/components/Tap";
 import { Words } from "@/components/Words";
+import { useLanguage } from "@/i18n";
 import type { Advice } from "@/lib";
 import type { Trip } from "@/state/answer";
 import { returnRequest } from "@/state/requests";
@@ -17,7 +17,7 @@ type Props = { trip: Trip; advice: Advice; navigation: ScreenProps<"Result">["na
 
 /** A bar under the page, so that each action is one tap away wherever that has scrolled to. */
 export function TripActions({ trip, advice, navigation }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const { card, line } = usePalette();
   const { bottom } = useSafeAreaInsets();
   // `null` until it is first opened, as even a closed sheet takes time to mount.

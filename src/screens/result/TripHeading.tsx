@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Phrased } from "@/components/Phrased";
 import { useNow } from "@/components/useNow";
 import { Words } from "@/components/Words";
+import { useLanguage } from "@/i18n";
 import { DOT } from "@/i18n/phrases";
 import { sum } from "@/lib";
 import type { Trip } from "@/state/answer";
@@ -13,7 +13,7 @@ import { usePalette } from "@/theme/palette";
 import { isOnDeviceTime, localDay, offsetAt } from "@/time/zones";
 
 export function TripHeading({ trip, cached }: { trip: Trip; cached: boolean }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const { accent, accentWash } = usePalette();
   const say = usePhrases();
   const { request, departureMs, arrivalMs } = trip;
@@ -34,7 +34,13 @@ export function TripHeading({ trip, cached }: { trip: Trip; cached: boolean }): 
     <View style={styles.heading}>
       <View style={styles.names}>
         <Words look="lead">{say.between(origin, destination)}</Words>
-        <Phrased look="small" tone="faintInk" testID="facts" between={DOT} parts={facts.filter((fact) => fact !== false)} />
+        <Phrased
+          look="small"
+          tone="faintInk"
+          testID="facts"
+          between={DOT}
+          parts={facts.filter((fact) => fact !== false)}
+        />
         {crossesZones && (
           <Words look="small" tone="faintInk">
             {t("arrival.local", { time: farClock.time(arrivalMs), place: say.name(destination) })}

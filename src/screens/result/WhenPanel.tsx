@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { ArrivalField } from "@/components/ArrivalField";
 import { DepartureField } from "@/components/DepartureField";
 import { Panel } from "@/components/Panel";
 import { Words } from "@/components/Words";
+import { useLanguage } from "@/i18n";
 import { DOT } from "@/i18n/phrases";
 import { verdictOf, type Trip } from "@/state/answer";
 import { leavingAt } from "@/state/requests";
@@ -14,7 +14,7 @@ import type { TripRequest } from "@/types/trip";
 type Props = ScreenParams["Result"] & { trip: Trip; onChange: (request: TripRequest) => void };
 
 export function WhenPanel({ request, outward, trip, onChange }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const say = usePhrases();
   const { origin, destination, tripSec } = request;
   const { departureMs, timeFault } = trip;

@@ -1,7 +1,7 @@
 import { Fragment, useMemo, useRef, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import MapView, { Marker, Polyline, PROVIDER_GOOGLE, type LatLng, type Region } from "react-native-maps";
+import { useLanguage } from "@/i18n";
 import { signedDeg } from "@/lib";
 import { usePalette } from "@/theme/palette";
 import { LINE_WIDTH, toPosition, toSpot, type Spot } from "./drawing";
@@ -26,7 +26,7 @@ function regionOf({ size, fit: { centre, degPerPoint } }: Pick<MapProps, "size" 
 }
 
 export function GoogleRouteMap({ size, fit, drawing, pins, highlight, onTap, onZoom }: MapProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const palette = usePalette();
   const map = useRef<MapView>(null);
   const region = regionOf({ size, fit });

@@ -1,8 +1,9 @@
 import "leaflet/dist/leaflet.css";
 import { divIcon, type DivIcon, type LatLngTuple } from "leaflet";
 import { useMemo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { MapContainer, Marker, Pane, Polyline, useMapEvents, ZoomControl } from "react-leaflet";
+import { AfterFirstPaint } from "@/components/AfterFirstPaint";
+import { useLanguage } from "@/i18n";
 import { usePalette, type Palette } from "@/theme/palette";
 import { LINE_WIDTH, toPosition, toSpot, type Spot } from "./drawing";
 import type { MapPin, MapProps } from "./mapParts";
@@ -47,7 +48,7 @@ function Events({ fit, onTap, onZoom }: Pick<MapProps, "fit" | "onTap" | "onZoom
 
 /** It has no tile layer, so it asks no host for anything. */
 export function LeafletRouteMap({ fit, drawing, pins, highlight, onTap, onZoom }: MapProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const palette = usePalette();
 
   // Square ends, or on a winding road the colour drawn last would spread over the others.
@@ -90,7 +91,6 @@ export function LeafletRouteMap({ fit, drawing, pins, highlight, onTap, onZoom }
         attributionControl={false}
         style={{ height: "100%", background: "none" }}
       >
-        <ZoomControl zoomInTitle={t("map.zoomIn")} zoomOutTitle={t("map.zoomOut")} />
         <Events {...{ fit, onTap, onZoom }} />
         <Pane name="highlight" style={UNDER_THE_ROUTE}>
           {highlight && (
@@ -102,7 +102,10 @@ export function LeafletRouteMap({ fit, drawing, pins, highlight, onTap, onZoom }
           )}
         </Pane>
         {route}
-        {markers}
+        <AfterFirstPaint>
+          {markers}
+          <ZoomControl zoomInTitle={t("map.zoomIn")} zoomOutTitle={t("map.zoomOut")} />
+        </AfterFirstPaint>
       </MapContainer>
     </div>
   );

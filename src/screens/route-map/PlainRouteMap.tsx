@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet, View } from "react-native";
-import Svg, { Path } from "react-native-svg";
+import { Path, Svg } from "@/components/vector";
+import { useLanguage } from "@/i18n";
 import { usePalette } from "@/theme/palette";
 import { LINE_WIDTH, type Spot } from "./drawing";
 import type { MapProps } from "./mapParts";
@@ -16,7 +16,7 @@ export function PlainRouteMap({
   highlight,
   onTap,
 }: MapProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const palette = usePalette();
   const toScreen = ({ x, y }: Spot): [number, number] => [
     +(size.width / 2 + (x - centre.x) / degPerPoint).toFixed(1),

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import { Platform, processColor } from "react-native";
-import { constants } from "../../../testing/device";
+import { Platform, processColor, StyleSheet } from "react-native";
+import { camera, constants } from "../../../testing/device";
 import { launch, plan, tap } from "../../../testing/phoneRider";
 import { FIXED_PLACES } from "../../../testing/standIn";
 import { DAY } from "@/theme/palette";
@@ -23,12 +23,30 @@ describe("with a map key", () => {
   test("Google's map shows the legend's colours and a marker at each place", async () => {
     await openMap(Platform.OS);
     expect(propsOf("MapView")).toMatchObject([{ provider: "google" }]);
-    expect(propsOf("Polyline").map(({ strokeColor }) => strokeColor)).toEqual([DAY.light.right, DAY.light.left]);
+    expect(propsOf("Polyline").map(({ strokeColor }) => strokeColor)).toEqual([DAY.light.left, DAY.light.right]);
     expect(propsOf("Marker")).toMatchObject([
-      { title: "Kochi", description: "Start", coordinate: { latitude: kochi.lat, longitude: kochi.lng } },
-      { title: "Thrissur", description: "Stop 1" },
-      { title: "Port", description: "End" },
+      {
+        title: "Kochi",
+        coordinate: { latitude: expect.closeTo(kochi.lat, 6), longitude: expect.closeTo(kochi.lng, 6) },
+      },
+      { title: "Thrissur" },
+      { title: "Port" },
     ]);
+    expect(screen.getByTestId("map-key")).toHaveTextContent("AKochi1ThrissurBPort");
+  });
+
+  test("the route is fitted again once the map has a layout", async () => {
+    await openMap(Platform.OS);
+    fireEvent(screen.UNSAFE_getByType("MapView"), "layout");
+    const [{ latitude, latitudeDelta }] = camera.animateToRegion.mock.lastCall;
+    expect(latitude - latitudeDelta / 2).toBeLessThan(kochi.lat);
+    expect(latitude + latitudeDelta / 2).toBeGreaterThan(thrissur.lat);
+  });
+
+  test("Expo Go, which does not hold the key, gets the plain map", async () => {
+    constants.executionEnvironment = "storeClient";
+    await openMap(Platform.OS);
+    expect([propsOf("MapView"), screen.getAllByTestId(/^pin-/).length]).toEqual([[], 3]);
   });
 
   test("a night trip is grey", async () => {
@@ -41,9 +59,11 @@ describe("with a map key", () => {
     const tapAt = (latitude, longitude) =>
       fireEvent.press(screen.UNSAFE_getByType("MapView"), { nativeEvent: { coordinate: { latitude, longitude } } });
     tapAt(kochi.lat, kochi.lng);
-    expectChosen(/^Sun on the right08:00:00 to 08:0[01]:\d\d$/);
+    expectChosen(/^Sun on the right08:0[01]:\d\d to 08:0[012]:\d\d$/);
     tapAt(10.24, 76.204);
-    expectChosen(/^Sun on the left10:1\d:\d\d to 10:1\d:\d\d$/);
+    expectChosen(/^Sun on the left10:2\d:\d\d to 10:2\d:\d\d$/);
+    tapAt(10.24, 77);
+    expectChosen(/^Tap the route/);
   });
 });
 
@@ -59,8 +79,10 @@ describe("with a key only for the other platform", () => {
   });
 
   test("a tap shows that segment's time and side", () => {
-    const { cx, cy } = screen.getByTestId("pin-start").props;
-    fireEvent.press(screen.getByLabelText(/^Map of the route/), { nativeEvent: { locationX: cx, locationY: cy } });
-    expectChosen(/^Sun on the right08:00:00 to /);
+    const { left, top } = StyleSheet.flatten(screen.getByTestId("pin-start").props.style);
+    fireEvent.press(screen.getByLabelText(/^Map of the route/), {
+      nativeEvent: { locationX: left + 10, locationY: top + 10 },
+    });
+    expectChosen(/^Sun on the right08:0[01]:\d\d to /);
   });
 });

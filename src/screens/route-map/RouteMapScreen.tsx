@@ -1,8 +1,7 @@
 import { useMemo, useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { ApproximateNotice } from "@/components/ApproximateNotice";
-import { BelowTheFold } from "@/components/BelowTheFold";
+import { AfterFirstPaint } from "@/components/AfterFirstPaint";
 import { Direction } from "@/components/Direction";
 import { LightLabel, LightLegend } from "@/components/LightStrip";
 import { Page } from "@/components/Page";
@@ -11,6 +10,7 @@ import { IconTap } from "@/components/Tap";
 import { useAnnouncement } from "@/components/useAnnouncement";
 import { WithRoute } from "@/components/WithRoute";
 import { Words } from "@/components/Words";
+import { useLanguage } from "@/i18n";
 import { endMsOf, lightOf, placesInOrder } from "@/lib";
 import { tripFor, type Trip } from "@/state/answer";
 import { usePhrases, useTripClock } from "@/state/wording";
@@ -30,7 +30,7 @@ export function RouteMapScreen({ route: { params } }: ScreenProps<"RouteMap">): 
 }
 
 function RouteMap({ trip }: { trip: Trip }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const say = usePhrases();
   const clock = useTripClock(trip.request);
   const screen = useWindowDimensions();
@@ -42,7 +42,8 @@ function RouteMap({ trip }: { trip: Trip }): ReactElement {
   const [chosen, setChosen] = useState(-1);
 
   const trace = useMemo(() => traceOf(trip.legs), [trip]);
-  const fit = fitTrace(trace, size);
+  const { width, height } = size;
+  const fit = useMemo(() => fitTrace(trace, { width, height }), [trace, width, height]);
   const degPerPoint = zoomed ?? fit.degPerPoint;
   const drawing = useMemo(() => drawTrace(trace, degPerPoint), [trace, degPerPoint]);
   const pins = useMemo(() => {
@@ -56,19 +57,21 @@ function RouteMap({ trip }: { trip: Trip }): ReactElement {
   return (
     <Page>
       <Panel style={styles.frame}>
-        <Direction physical style={{ height: size.height }}>
+        <Direction physical style={{ height }}>
           <MapCanvas
             {...{ size, fit, drawing, pins }}
             highlight={trip.segments[chosen] ? drawing.lineOf(chosen) : null}
             onTap={(spot) => setChosen(drawing.segmentAt(spot))}
             onZoom={setZoomed}
           />
-          <ScaleAndNorth metresPerPoint={metresPerPoint({ ...fit, degPerPoint })} />
+          <AfterFirstPaint>
+            <ScaleAndNorth metresPerPoint={metresPerPoint({ ...fit, degPerPoint })} />
+          </AfterFirstPaint>
         </Direction>
       </Panel>
-      <Panel>
-        <Stepper trip={trip} chosen={chosen} onChoose={setChosen} />
-        <BelowTheFold>
+      <AfterFirstPaint>
+        <Panel>
+          <Stepper trip={trip} chosen={chosen} onChoose={setChosen} />
           <LightLegend shown={trace.lights} />
           <View testID="map-key" style={styles.key}>
             {pins.map((pin, index) => (
@@ -82,8 +85,8 @@ function RouteMap({ trip }: { trip: Trip }): ReactElement {
           <Words look="small" tone="faintInk">
             {t("app.credit")}
           </Words>
-        </BelowTheFold>
-      </Panel>
+        </Panel>
+      </AfterFirstPaint>
     </Page>
   );
 }
@@ -97,7 +100,7 @@ function Stepper({
   chosen: number;
   onChoose: (index: number) => void;
 }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const clock = useTripClock(trip.request);
   const segment = chosen < 0 ? undefined : trip.segments[chosen];
   const period =

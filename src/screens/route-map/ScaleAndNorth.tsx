@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { LineIcon } from "@/components/LineIcon";
 import { Words } from "@/components/Words";
+import { useLanguage } from "@/i18n";
 import { usePhrases } from "@/state/wording";
 import { SPACE } from "@/theme/metrics";
 import { usePalette } from "@/theme/palette";
@@ -11,7 +11,7 @@ const LONGEST_BAR = 90;
 
 /** Lies over any of the maps, none of which can be turned. */
 export function ScaleAndNorth({ metresPerPoint }: { metresPerPoint: number }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const { ink, card } = usePalette();
   const mostM = Math.max(10, LONGEST_BAR * metresPerPoint);
   const power = 10 ** Math.floor(Math.log10(mostM));

@@ -1,5 +1,4 @@
-import { LIGHTS } from "@/components/LightStrip";
-import { lightOf, RAD, shapeOf, signedDeg, type Light } from "@/lib";
+import { lightOf, LIGHTS, RAD, shapeOf, signedDeg, type Light } from "@/lib";
 import type { Leg, Position } from "@/types/trip";
 
 // Sizes are in points on the screen.

@@ -1,5 +1,4 @@
-import { screen } from "@testing-library/react-native";
-import { StyleSheet } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 import { files, localization, rows } from "../../../testing/device";
 import {
   button,
@@ -11,6 +10,7 @@ import {
   relaunch,
   select,
   tap,
+  textOnScreen,
 } from "../../../testing/phoneRider";
 import ar from "@/i18n/locales/ar.json";
 import de from "@/i18n/locales/de.json";
@@ -28,14 +28,14 @@ test.each([
   await select("Language", language);
   expectText(texts.settings.privacy);
   await tap(texts.app.back);
-  expect(directionAt(screen.getByText(texts.recents.empty))).toBe(direction);
+  expect(directionAt(textOnScreen(texts.recents.empty))).toBe(direction);
 
   fill();
   await tap(texts.home.analyse);
   expectText(texts.headline.left);
   for (const [title, text] of [
     [texts.map.title, texts.map.prompt],
-    [texts.timeline.title, texts.light.tunnel],
+    [texts.timeline.title, texts.route.approximateWhy],
     [texts.bestTime.title, texts.bestTime.window],
     [texts.compare.title, texts.compare.weighted],
   ]) {
@@ -43,6 +43,13 @@ test.each([
     expectText(text);
     await tap(texts.app.back);
   }
+});
+
+test("a right-to-left sentence runs that way on Android too, whatever its first letter", async () => {
+  await tap("Settings");
+  await select("Language", "ar");
+  const { children } = textOnScreen(ar.settings.privacy);
+  expect(children[0] === "\u200f").toBe(Platform.OS === "android");
 });
 
 test("the language follows the device until one is chosen, and a choice outlasts a restart", async () => {

@@ -1,16 +1,16 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { ActionButton } from "@/components/ActionButton";
 import { ChoiceField } from "@/components/ChoiceField";
 import { Page } from "@/components/Page";
 import { Panel } from "@/components/Panel";
 import { Words } from "@/components/Words";
+import { useLanguage } from "@/i18n";
 import { LANGUAGE_CODES, LANGUAGES } from "@/i18n/languages";
 import { choose, usePreference } from "@/state/preferences";
 import { forgetAllTrips } from "@/state/recents";
 
 export function SettingsScreen(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const languages = LANGUAGE_CODES.map((value) => ({ value, label: LANGUAGES[value].name }));
 
   return (

@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { LightStrip } from "@/components/LightStrip";
 import { LineIcon } from "@/components/LineIcon";
 import { Remark } from "@/components/Remark";
 import { Tap } from "@/components/Tap";
 import { Words } from "@/components/Words";
+import { useLanguage } from "@/i18n";
 import { DOT } from "@/i18n/phrases";
 import { usePhrases } from "@/state/wording";
 import { CARD_PADDING, SPACE } from "@/theme/metrics";
@@ -17,7 +17,7 @@ import { mainLightOf, type TimelineRow } from "./rows";
 type Props = { row: TimelineRow; clock: Clock; onToggle: (key: string) => void };
 
 export function TimelineEntry({ row, clock, onToggle }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const palette = usePalette();
   const say = usePhrases();
   const onCard = [styles.row, { backgroundColor: palette.card }];

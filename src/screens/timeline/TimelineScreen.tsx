@@ -1,5 +1,4 @@
 import { useMemo, useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
 import { ApproximateNotice } from "@/components/ApproximateNotice";
 import { LightLegend } from "@/components/LightStrip";
@@ -7,6 +6,7 @@ import { Ground, useColumn } from "@/components/Page";
 import { Remark } from "@/components/Remark";
 import { WithRoute } from "@/components/WithRoute";
 import { Words } from "@/components/Words";
+import { useLanguage } from "@/i18n";
 import { DOT } from "@/i18n/phrases";
 import { lightOf } from "@/lib";
 import { tripFor, type Trip } from "@/state/answer";
@@ -38,7 +38,7 @@ function Timeline({ trip }: { trip: Trip }): ReactElement {
         renderItem={({ item }) => <TimelineEntry row={item} clock={clock} onToggle={toggle} />}
         ListHeaderComponent={<Edge trip={trip} end="leaves" />}
         ListFooterComponent={<Edge trip={trip} end="arrives" />}
-        initialNumToRender={12}
+        initialNumToRender={10}
         windowSize={7}
         contentContainerStyle={useColumn()}
       />
@@ -48,7 +48,7 @@ function Timeline({ trip }: { trip: Trip }): ReactElement {
 
 /** One end of the trip, with that place's sunrise and sunset. */
 function Edge({ trip, end }: { trip: Trip; end: "leaves" | "arrives" }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const { card } = usePalette();
   const say = usePhrases();
   const clock = useTripClock(trip.request);

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
-import { Circle, G, Path } from "react-native-svg";
 import { ICON_PATHS, type IconName } from "@/components/LineIcon";
+import { Circle, G, Path } from "@/components/vector";
 import type { SunBand } from "@/lib";
 import { usePalette } from "@/theme/palette";
 import type { SeatBox } from "./layouts";
@@ -81,7 +81,7 @@ export function SeatMark({ box: { x, y, width, rowHeight, rows } }: { box: SeatB
 export function PlanSun({ x, y, angleDeg }: { x: number; y: number; angleDeg: number }): ReactElement {
   const { fill } = usePalette().band.most;
   return (
-    <G testID="plan-sun" transform={`translate(${x} ${y}) rotate(${angleDeg})`} fill={fill}>
+    <G transform={`translate(${x} ${y}) rotate(${angleDeg})`} fill={fill}>
       {[52, 84].map((reach) => (
         <Path
           key={reach}

@@ -1,8 +1,9 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, Text, View } from "react-native";
-import Svg from "react-native-svg";
+import { AfterFirstPaint } from "@/components/AfterFirstPaint";
 import { Direction } from "@/components/Direction";
+import { Svg } from "@/components/vector";
+import { useLanguage } from "@/i18n";
 import { bandAt, type Advice } from "@/lib";
 import type { Trip } from "@/state/answer";
 import { usePhrases } from "@/state/wording";
@@ -33,7 +34,7 @@ export function SeatPlan({
   advice: Advice;
   moment: Segment | null;
 }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const palette = usePalette();
   const say = usePhrases();
   const { vehicle, approximate } = trip;
@@ -55,7 +56,7 @@ export function SeatPlan({
   return (
     <Direction physical testID="seat-plan" style={[styles.plan, { height }]}>
       <View accessible role="img" aria-label={description.filter(Boolean).join(" ")}>
-        <Svg width={PLAN_WIDTH} height={height} viewBox={`0 ${-PLAN_MARGIN} ${PLAN_WIDTH} ${height}`}>
+        <Svg aria-hidden width={PLAN_WIDTH} height={height} viewBox={`0 ${-PLAN_MARGIN} ${PLAN_WIDTH} ${height}`}>
           <VehicleBody vehicle={vehicle} driverSide={driverSide} />
           {anglesDeg.map((angleDeg, index) => (
             <PlanSun key={index} angleDeg={angleDeg} {...sunSpot(vehicle, angleDeg)} />
@@ -64,31 +65,33 @@ export function SeatPlan({
           {[marked, twin].map((seat) => seat && <SeatMark key={seat.id} box={SEAT_BOXES[vehicle](seat)} />)}
         </Svg>
       </View>
-      {marked &&
-        seats.map((seat) => {
-          const { x, y, width, rowHeight, rows } = seat.box;
-          const detail = t("plan.seatDetail", { seat: t(`seat.${seat.id}`), detail: say.seatSun(seat, inBands) });
-          const isMarked = seat.id === marked.id || seat.id === twin?.id;
-          const look = rows > 1 ? SMALL : LARGE;
-          // The figures are part of a drawing, so they do not grow with the reader's text size. Their labels say the same.
-          return (
-            <Text
-              key={seat.id}
-              accessible
-              role="img"
-              allowFontScaling={false}
-              testID={seat.id === marked.id ? "marked-seat" : "seat"}
-              aria-label={isMarked ? `${detail}. ${t("plan.yourSeat")}` : detail}
-              style={[
-                look.figure,
-                { left: x, top: PLAN_MARGIN + y + (rows * rowHeight) / 2, width, color: palette.band[seat.band].ink },
-              ]}
-            >
-              {!inBands && t("units.number", { value: Math.round(seat.sunMin), useGrouping: false })}
-              {!inBands && <Text style={look.unit}>{`\n${t("units.min")}`}</Text>}
-            </Text>
-          );
-        })}
+      <AfterFirstPaint>
+        {marked &&
+          seats.map((seat) => {
+            const { x, y, width, rowHeight, rows } = seat.box;
+            const detail = t("plan.seatDetail", { seat: t(`seat.${seat.id}`), detail: say.seatSun(seat, inBands) });
+            const isMarked = seat.id === marked.id || seat.id === twin?.id;
+            const look = rows > 1 ? SMALL : LARGE;
+            // The figures are part of a drawing, so they do not grow with the reader's text size. Their labels say the same.
+            return (
+              <Text
+                key={seat.id}
+                accessible
+                role="img"
+                allowFontScaling={false}
+                testID={seat.id === marked.id ? "marked-seat" : "seat"}
+                aria-label={isMarked ? `${detail}. ${t("plan.yourSeat")}` : detail}
+                style={[
+                  look.figure,
+                  { left: x, top: PLAN_MARGIN + y + (rows * rowHeight) / 2, width, color: palette.band[seat.band].ink },
+                ]}
+              >
+                {!inBands && t("units.number", { value: Math.round(seat.sunMin), useGrouping: false })}
+                {!inBands && <Text style={look.unit}>{`\n${t("units.min")}`}</Text>}
+              </Text>
+            );
+          })}
+      </AfterFirstPaint>
     </Direction>
   );
 }

@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from "react";
-import { G, Path } from "react-native-svg";
+import { G, Path } from "@/components/vector";
 import { usePalette } from "@/theme/palette";
 import type { Side, Vehicle } from "@/types/trip";
 import { BODIES } from "./bodies";
@@ -25,10 +25,7 @@ export const VehicleBody = memo(function VehicleBody({
       <Path d={glass} fill={sky} stroke={faintInk} strokeWidth={1} />
       <Path d={trim} stroke={line} />
       {driverSide && wheel && (
-        <G
-          testID={`driver-${driverSide}`}
-          transform={driverSide === "right" ? `translate(${PLAN_WIDTH} 0) scale(-1 1)` : undefined}
-        >
+        <G transform={driverSide === "right" ? `translate(${PLAN_WIDTH} 0) scale(-1 1)` : undefined}>
           <PlanIcon name="wheel" {...wheel} color={ink} />
           {door && <PlanIcon name="door" {...door} color={ink} />}
         </G>

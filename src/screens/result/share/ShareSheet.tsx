@@ -1,9 +1,9 @@
 import { useRef, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { ActionButton } from "@/components/ActionButton";
 import { Sheet } from "@/components/Sheet";
 import { useSingleTap } from "@/components/useSingleTap";
+import { useLanguage } from "@/i18n";
 import type { Advice } from "@/lib";
 import type { ShareOutcome } from "@/services/shareOutcome";
 import { shareImage, shareText } from "@/services/sharing";
@@ -20,7 +20,7 @@ export function ShareSheet({
   onClose,
   ...shared
 }: Shared & { open: boolean; onClose: () => void }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   return (
     <Sheet title={t("share.title")} open={open} onClose={onClose}>
       <ShareChoices {...shared} />
@@ -29,7 +29,7 @@ export function ShareSheet({
 }
 
 function ShareChoices({ trip, advice }: Shared): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const texts = useSharedTexts(trip, advice);
   const card = useRef<View>(null);
 

@@ -1,10 +1,11 @@
 import { useMemo, type ReactElement, type Ref } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { AfterFirstPaint } from "@/components/AfterFirstPaint";
 import { ApproximateNotice } from "@/components/ApproximateNotice";
 import { Direction } from "@/components/Direction";
 import { LightLegend, LightStrip } from "@/components/LightStrip";
 import { Words } from "@/components/Words";
+import { useLanguage } from "@/i18n";
 import { joinIntoRuns } from "@/lib";
 import type { Trip } from "@/state/answer";
 import { useTripClock } from "@/state/wording";
@@ -15,7 +16,7 @@ import type { SharedTexts } from "./useSharedTexts";
 
 /** The card that the rider sees is the one that is captured. */
 export function TripCard({ trip, texts, ref }: { trip: Trip; texts: SharedTexts; ref: Ref<View> }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const { ground } = usePalette();
   const clock = useTripClock(trip.request);
   const runs = useMemo(() => joinIntoRuns(trip.legs), [trip]);
@@ -32,23 +33,25 @@ export function TripCard({ trip, texts, ref }: { trip: Trip; texts: SharedTexts;
         <Words look="headline">{texts.headline}</Words>
         <Words>{texts.details.join("\n")}</Words>
       </View>
-      {texts.moves && <MovesBlock {...texts.moves} />}
-      {texts.legs.length > 0 && <Words look="small">{texts.legs.join("\n")}</Words>}
-      {trip.approximate && <ApproximateNotice />}
-      <Direction physical>
-        <LightStrip runs={runs} style={styles.strip} />
-        <View style={styles.ends}>
-          <Words look="small">{clock.time(trip.departureMs)}</Words>
-          <Words look="small">{clock.time(trip.arrivalMs)}</Words>
-        </View>
-      </Direction>
-      <LightLegend shown={runs.map(({ light }) => light)} />
-      <Words look="small" tone="faintInk">
-        {[...texts.footnotes, t("app.credit")].join(" ")}
-      </Words>
-      <Words look="strong" tone="accent">
-        {t("app.name")}
-      </Words>
+      <AfterFirstPaint>
+        {texts.moves && <MovesBlock {...texts.moves} />}
+        {texts.legs.length > 0 && <Words look="small">{texts.legs.join("\n")}</Words>}
+        {trip.approximate && <ApproximateNotice />}
+        <Direction physical>
+          <LightStrip runs={runs} style={styles.strip} />
+          <View style={styles.ends}>
+            <Words look="small">{clock.time(trip.departureMs)}</Words>
+            <Words look="small">{clock.time(trip.arrivalMs)}</Words>
+          </View>
+        </Direction>
+        <LightLegend shown={runs.map(({ light }) => light)} />
+        <Words look="small" tone="faintInk">
+          {[...texts.footnotes, t("app.credit")].join(" ")}
+        </Words>
+        <Words look="strong" tone="accent">
+          {t("app.name")}
+        </Words>
+      </AfterFirstPaint>
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { useLanguage } from "@/i18n";
 import { DOT } from "@/i18n/phrases";
 import type { Advice } from "@/lib";
 import { verdictOf, type Trip } from "@/state/answer";
@@ -18,7 +18,7 @@ export type SharedTexts = {
 
 /** What a share says, as text and on the card alike. */
 export function useSharedTexts(trip: Trip, advice: Advice): SharedTexts {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const say = usePhrases();
   const words = useAdviceWords(trip, advice);
   const { request, analysis, departureMs, arrivalMs } = trip;
