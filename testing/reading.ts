@@ -22,9 +22,14 @@ export function readResult(path, timing, trafficSide = null, zone = "UTC") {
   const legs = outcome.legs.map(({ index }) => ({ from: { name: `P${index}` } }));
   const words = wordAdvice(advice, { ...outcome, legs }, { t: english.t, say, clock });
   const headline = say.headline({ side: outcome.analysis.overallSide, sunless: outcome.analysis.sunless });
-  const staying = [headline, ...words.worth, words.hint, ...words.notes.map(({ text }) => text), ...words.reasons].join(
-    "\n",
-  );
+  const staying = [
+    headline,
+    ...words.worth,
+    words.hint,
+    ...(words.offer ? [words.offer] : []),
+    ...words.notes.map(({ text }) => text),
+    ...words.reasons,
+  ].join("\n");
   const moving = words.moves ? [words.moves.title, ...words.moves.steps].join("\n") : "";
   return { outcome, advice, words, clock, headline, staying, moving };
 }

@@ -5,7 +5,7 @@ import { countryAt, countryName } from "./countries";
 import type { Surroundings } from "./index/entry";
 
 // Left alone, this cache of zone borders grows by hundreds of megabytes.
-setCache({ store: new LRUCache({ max: 100 }) });
+setCache({ store: new LRUCache({ max: 12 }) });
 
 /** Where two zones overlap, the one that timetables use. */
 const TIMETABLE_ZONES: Record<string, string> = { "Asia/Urumqi": "Asia/Shanghai" };

@@ -1,7 +1,8 @@
 import Flatbush from "flatbush";
 import { metresBetween } from "../../src/lib";
 import { boxOf } from "../boxes";
-import { joinIntoLines, pointsOf, type Line } from "./lines";
+import { joinIntoLines, type Line } from "./lines";
+import { pointsAlong, thinned } from "./linePoints";
 import { networksOf } from "./networks";
 import { lineFinder, pieceCostSec, pointAt, type RailMap } from "./railMap";
 import { platformsOf, type Station } from "./stations";
@@ -56,24 +57,17 @@ function layOut(
 
   let point = 0;
   lines.forEach(({ parts }, line) => {
-    const all = parts.flatMap(({ track, backwards }) => {
-      const { kmh, backKmh = kmh, shunned = [] } = track;
-      const speeds = [shunned[0] ? -kmh : kmh, shunned[1] ? -backKmh : backKmh];
-      const points = pointsOf(track);
-      if (backwards) for (const list of [points, speeds]) list.reverse();
-      points.forEach((position, i) => {
-        microDeg[2 * point] = Math.round(position.lat * 1e6);
-        microDeg[2 * point + 1] = Math.round(position.lng * 1e6);
-        // A part's last point is the next one's first.
-        if (i === points.length - 1) return;
-        pieceMetres[point] = metresBetween(position, points[i + 1]);
-        pieceKmh.set(speeds, 2 * point);
-        pieceIsTunnel[point++] = Number(track.tunnel);
-      });
-      return points;
+    const all = thinned(pointsAlong(parts));
+    all.forEach(({ position, speeds, tunnel }, i) => {
+      microDeg[2 * point] = Math.round(position.lat * 1e6);
+      microDeg[2 * point + 1] = Math.round(position.lng * 1e6);
+      if (i === all.length - 1) return;
+      pieceMetres[point] = metresBetween(position, all[i + 1].position);
+      pieceKmh.set(speeds, 2 * point);
+      pieceIsTunnel[point++] = Number(tunnel);
     });
     firstPoint[line + 1] = ++point;
-    boxes?.add(...boxOf(all));
+    boxes?.add(...boxOf(all.map(({ position }) => position)));
   });
   boxes?.finish();
 

@@ -42,7 +42,8 @@ export function quickestRide(map: RailMap, boards: Call[], alights: Call[], isSt
   }
 
   const ends = alights.map((alight) => ({ alight, alongSec: secondsAlong(map, alight) }));
-  const endsOn = new Set(alights.map(({ passage }) => passage));
+  const hasEnd = new Uint8Array(costSec.length);
+  for (const { passage } of alights) hasEnd[passage] = 1;
   let best: { alight: Call; from: number } | undefined;
   let bestSec = Infinity;
   function alightOn(passage: number, startSec: number, from: number, pastSec = -1): void {
@@ -63,7 +64,7 @@ export function quickestRide(map: RailMap, boards: Call[], alights: Call[], isSt
     const passage = queue.pop()!;
     if (isSettled[passage]) continue;
     isSettled[passage] = 1;
-    if (endsOn.has(passage)) alightOn(passage, reachedSec[passage], passage);
+    if (hasEnd[passage]) alightOn(passage, reachedSec[passage], passage);
     leave(passage, reachedSec[passage] + costSec[passage], passage);
   }
   if (!best) return null;

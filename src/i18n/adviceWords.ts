@@ -10,6 +10,8 @@ export type AdviceWords = {
   hint: string;
   /** For a reader who has no plan to look at. */
   hintAlone: string;
+  /** A seat with less sun than the marked one, and why. It stands with the hint, as the worth may need it. */
+  offer: string | null;
   reasons: string[];
   moves: { title: string; steps: string[] } | null;
   notes: { kind: Note["kind"]; text: string }[];
@@ -81,11 +83,13 @@ export function wordAdvice(
     }
   }
 
+  const offer = advice.reasons.find((reason) => reason.some((each) => "seatId" in each));
   return {
     worth: worthOf(advice),
     hint: line(advice.hint),
     hintAlone: line(advice.hint.filter(({ key }) => key !== "planMarks")),
-    reasons: advice.reasons.map(line),
+    offer: offer ? line(offer) : null,
+    reasons: advice.reasons.filter((reason) => reason !== offer).map(line),
     moves: advice.moves && movesOf(advice.moves),
     notes: advice.notes.map((note) => ({ kind: note.kind, text: noteOf(note) })),
   };

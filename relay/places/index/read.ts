@@ -20,10 +20,11 @@ type Row = [StoredEntry, Surroundings, line?: string | null];
 export type Neighbour = { entry: Entry; gapM: number };
 
 export type PlaceIndex = {
-  /** For each FTS5 query, the matches of highest rank. */
-  matching(queries: string[], limitEach: number): Entry[];
-  /** The words that begin with a prefix and how often each is used, the commonest first. */
-  completions(prefix: string, limit: number): [word: string, uses: number][];
+  /** The numbers of an FTS5 query's matches of highest rank. */
+  matching(query: string, limit: number): number[];
+  entries(numbers: number[]): Entry[];
+  /** The commonest words that begin with a prefix, and how often all that do are used. */
+  completions(prefix: string, limit: number): { commonest: string[]; uses: number };
   /** Those of these words that some place has. */
   known(words: string[]): string[];
   /** Nearest first. A street comes once for each of its pieces. */
@@ -50,8 +51,9 @@ export function openPlaceIndex(file: string): PlaceIndex {
   );
   const completions = listQuery<[string, number]>(
     database,
-    `SELECT json_group_array(json_array(word, uses)) FROM
-      (SELECT * FROM vocabulary WHERE word >= ?1 AND word < ?1 || char(0x10FFFF) ORDER BY uses DESC LIMIT ?2)`,
+    `SELECT json_group_array(json_array(word, total)) FROM
+      (SELECT word, sum(uses) OVER () AS total FROM vocabulary
+        WHERE word >= ?1 AND word < ?1 || char(0x10FFFF) ORDER BY uses DESC LIMIT ?2)`,
   );
   const known = listQuery<string>(
     database,
@@ -64,9 +66,12 @@ export function openPlaceIndex(file: string): PlaceIndex {
   );
 
   return {
-    matching: (queries, limitEach) =>
-      byNumber(JSON.stringify([...new Set(queries.flatMap((query) => matches(query, limitEach)))])).map(toEntry),
-    completions,
+    matching: matches,
+    entries: (numbers) => byNumber(JSON.stringify(numbers)).map(toEntry),
+    completions(prefix, limit) {
+      const rows = completions(prefix, limit);
+      return { commonest: rows.map(([word]) => word), uses: rows[0]?.[1] ?? 0 };
+    },
     known: (words) => known(JSON.stringify(words)),
     within: (position, metres) =>
       inBox(...boxRound(position, metres))

@@ -2,7 +2,7 @@ import { toPolyline } from "../../../src/types/polyline";
 import { boxOf } from "../../boxes";
 import { spellingsOf, wordsOf } from "../fold";
 import { areaWordsText, type NewEntry } from "./entry";
-import { cellMarksAt, countryMark, kindMark, wordCountMark } from "./marks";
+import { cellMarksAt, countryMark, kindMark, nameMark } from "./marks";
 import { inBatches, openForBuilding, sortedOnDisk } from "./scratch";
 
 // Rows are numbered from the highest rank down, so the first matches of any query are the ones that matter most.
@@ -70,7 +70,7 @@ function searchWords(entry: NewEntry): Record<"name" | "area" | "mark", string> 
     kindMark(entry.kind),
     countryMark(entry.countryCode ?? ""),
     ...cellMarksAt(entry),
-    ...spellings.map((words) => wordCountMark(words.length)),
+    ...spellings.map(nameMark),
   ];
   return { name: spellings.flat().join(" "), area: wordsOf(areaWordsText(entry)).join(" "), mark: marks.join(" ") };
 }

@@ -1,49 +1,65 @@
 import type { Position } from "../../../src/types/trip";
 import type { Entry } from "../index/entry";
-import { CELL_SIZES_DEG, cellMarksRound, countryMark, kindMark, wordCountMark } from "../index/marks";
+import { CELL_SIZES_DEG, cellMarksRound, countryMark, kindMark, nameMark } from "../index/marks";
 import type { PlaceIndex } from "../index/read";
 import type { Term } from "./terms";
 
 // These bound the work of any query, whatever the size of the index.
 const ROWS_EACH = 16;
 const MAX_TERMS = 6;
-const MAX_COMPLETIONS = 24;
+const MAX_READINGS = 48;
+const MAX_COMPLETIONS = 12;
 /** The index has lists for prefixes up to this long. For a longer one, SQLite first merges every word's list. */
 const INDEXED_PREFIX = 3;
-const CHEAP_MERGE_USES = 2000;
+const CHEAP_MERGE_USES = 5000;
 
 const quoted = (word: string): string => `"${word}"`;
-const anyOf = (parts: string[]): string => `(${parts.join(" OR ")})`;
-const marked = (marks: string[]): string => `mark:${anyOf(marks)}`;
+const anyOf = (parts: string[]): string => `(${[...new Set(parts)].join(" OR ")})`;
+const marked = (marks: string[]): string => `mark:${anyOf(marks.map(quoted))}`;
 
-/** The entries worth scoring: whole names and partial ones, each close by, farther off and anywhere. */
+/** The entries worth scoring: whole names and partial ones, each anywhere, farther off and close by. */
 export function candidatesIn(index: PlaceIndex, terms: Term[], near?: Position): Entry[] {
+  const reaches = near ? CELL_SIZES_DEG.map((size) => marked(cellMarksRound(near, size))) : [];
+  const numbers = [wholeName(terms), partOfName(terms, index)].flatMap((query) => {
+    let found = index.matching(query, ROWS_EACH);
+    const all = [...found];
+    // A list that is not full holds every match, so a narrower reach has none to add.
+    for (const reach of reaches)
+      if (found.length === ROWS_EACH) all.push(...(found = index.matching(`${query} AND ${reach}`, ROWS_EACH)));
+    return all;
+  });
+  return index.entries([...new Set(numbers)]);
+}
+
+function wholeName(terms: Term[]): string {
+  const readings = terms.reduce<string[][]>(
+    (starts, { forms, slips }) =>
+      [...forms, ...slips].flatMap((word) => starts.map((start) => [...start, word])).slice(0, MAX_READINGS),
+    [[]],
+  );
+  return marked(readings.map(nameMark));
+}
+
+function partOfName(terms: Term[], index: PlaceIndex): string {
   // A lone letter narrows little and costs much. Scoring checks every term.
   const telling = terms.filter(({ word }) => word.length > 1);
   const asked = (telling.length > 0 ? telling : terms).slice(0, MAX_TERMS);
-  const whole = asked.map(({ forms, slips }) => [...forms, ...slips].map(quoted));
-  const begun = asked.map(({ word }, i) => anyOf([...whole[i], ...beginningWith(word, index)]));
-
-  const wholeName = [...whole.map((forms) => `name:${anyOf(forms)}`), marked([wordCountMark(terms.length)])];
-  const partOfName = [
-    `name:${anyOf(begun)}`,
-    ...(asked.length > 1 ? asked : []).map(({ kinds, countries }, i) => {
-      const marks = [...kinds.map(kindMark), ...countries.map(countryMark)];
-      return anyOf([`{name area}:${begun[i]}`, ...(marks.length > 0 ? [marked(marks)] : [])]);
-    }),
-  ];
-  const reaches = [[], ...(near ? CELL_SIZES_DEG.map((size) => [marked(cellMarksRound(near, size))]) : [])];
-  const queries = reaches.flatMap((reach) =>
-    [wholeName, partOfName].map((parts) => [...parts, ...reach].join(" AND ")),
+  const begun = asked.map(({ word, forms, slips }) =>
+    anyOf([...[...forms, ...slips].map(quoted), ...beginningWith(word, index)]),
   );
-  return index.matching(queries, ROWS_EACH);
+  if (asked.length === 1) return `name:${begun[0]}`;
+  const anywhere = asked.map(({ kinds, countries }, i) => {
+    const marks = [...kinds.map(kindMark), ...countries.map(countryMark)];
+    return marks.length > 0 ? anyOf([begun[i], marked(marks)]) : begun[i];
+  });
+  // Or the places of a town with a name of two words would crowd out those that are named after it.
+  return [...anywhere, ...(asked.length === 2 ? [`name:${anyOf(begun)}`] : [])].join(" AND ");
 }
 
 function beginningWith(word: string, index: PlaceIndex): string[] {
   if (word.length === 1) return [];
   const prefix = [`${quoted(word)}*`];
   if (word.length <= INDEXED_PREFIX) return prefix;
-  const commonest = index.completions(word, MAX_COMPLETIONS);
-  const isCheap = commonest.reduce((sum, [, uses]) => sum + uses, 0) < CHEAP_MERGE_USES;
-  return commonest.length === MAX_COMPLETIONS && isCheap ? prefix : commonest.map(([each]) => quoted(each));
+  const { uses, commonest } = index.completions(word, MAX_COMPLETIONS);
+  return commonest.length > 1 && uses < CHEAP_MERGE_USES ? prefix : commonest.map(quoted);
 }

@@ -73,7 +73,7 @@ export function CompareTable({ columns, clock, onOpen, onRemove }: Props): React
           onPress={() => onOpen(request)}
           style={[styles.cell, styles.opener, { backgroundColor: accentWash }]}
         >
-          <Words look="lead" tone="accent">
+          <Words look="strong" tone="accent">
             {clock.time(departureMs)}
           </Words>
         </Tap>
@@ -107,6 +107,6 @@ export function CompareTable({ columns, clock, onOpen, onRemove }: Props): React
 const styles = StyleSheet.create({
   cells: { flexDirection: "row", gap: SPACE.tight },
   cell: { flex: 1 },
-  opener: { borderRadius: FIELD_RADIUS, paddingHorizontal: SPACE.snug },
+  opener: { borderRadius: FIELD_RADIUS, paddingStart: SPACE.snug },
   remover: { alignItems: "flex-start", marginVertical: -SPACE.snug },
 });

@@ -54,7 +54,7 @@ export function AnswerPanel({
           {headline}
         </Words>
         {words.worth.length > 0 && <Phrased look="strong" tone="accent" testID="worth" parts={words.worth} />}
-        <Words testID="hint">{words.hint}</Words>
+        <Words testID="hint">{words.offer ? `${words.hint} ${words.offer}` : words.hint}</Words>
       </View>
       {trip.approximate && <ApproximateNotice />}
       <RideView trip={trip} advice={advice} />

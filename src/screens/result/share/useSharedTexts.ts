@@ -35,6 +35,7 @@ export function useSharedTexts(trip: Trip, advice: Advice): SharedTexts {
   const details = [
     words.worth.join(" ") || [],
     words.hintAlone,
+    words.offer ?? [],
     say.score(verdict.score, verdict),
     words.notes.map(({ text }) => text),
     words.reasons,
