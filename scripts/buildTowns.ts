@@ -3,7 +3,13 @@ import { renameSync } from "node:fs";
 import { TOWNS_FILE } from "../relay/installation";
 import { buildIfStale } from "./stamp";
 
-const SOURCES = ["relay/package.json", "relay/places/fold.ts", "relay/places/geonames.ts", "relay/places/index"];
+const SOURCES = [
+  "relay/package.json",
+  "relay/places/fold.ts",
+  "relay/places/geonames.ts",
+  "relay/places/index",
+  "relay/places/locate.ts",
+];
 
 export function buildTowns(): Promise<void> {
   return buildIfStale("dist/towns.db", SOURCES, async () => {

@@ -4,7 +4,7 @@ import { sharedPath } from "../../testing/shared";
 import { expect, test } from "../rider";
 
 const TRIPS = [
-  { map: "porto-alegre", vehicle: "bus", from: "Mercado Publico", to: "-30.075, -51.195", at: "2027-04-06T09:00" },
+  { map: "porto-alegre", vehicle: "bus", from: "Mercado", to: "-30.075, -51.195", at: "2027-04-06T09:00" },
   { map: "vde8.2-rail", vehicle: "train", from: "Erfurt Hbf", to: "Halle Hbf", at: "2027-01-06T12:30" },
   { map: "andorra", vehicle: "car", from: "Soldeu", to: "Andorra la Vella", at: "2027-05-20T17:00" },
   { map: "burla-india", vehicle: "auto", from: "Hirakud", to: "Burla", at: "2027-01-06T13:00" },

@@ -68,5 +68,7 @@ export function openWorkshop(folder: string, signal: AbortSignal): Workshop {
 function endingOf(killedBy: NodeJS.Signals | null): string {
   if (killedBy === "SIGKILL") return "was killed (SIGKILL), as happens when the machine runs out of memory.";
   if (killedBy === "SIGXFSZ") return "was refused more disk space, by a limit on the size of files.";
+  // What a program gets when it writes to a mapped file and the disk has no room for it.
+  if (killedBy === "SIGBUS") return "was killed (SIGBUS), as happens when the disk is full.";
   return killedBy ? `was killed (${killedBy}).` : "failed.";
 }

@@ -27,8 +27,12 @@ export function countryName(code: string | null | undefined, language: string): 
   return code ? displayNames.memo(language).of(code) : undefined;
 }
 
-/** The countries with a word that begins so. */
+/** The countries with a word that begins so. Two letters begin too many, and must be the code or "UK". */
 export function countriesNamedBy(word: string, language: string): string[] {
+  if (word.length <= 2)
+    return word === "uk"
+      ? ["GB"]
+      : spellings.memo(language).flatMap(([code]) => (code.toLowerCase() === word ? code : []));
   return spellings.memo(language).flatMap(([code, words]) => (words.includes(` ${word}`) ? code : []));
 }
 

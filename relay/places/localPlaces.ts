@@ -33,11 +33,12 @@ export function localPlaces(indexes: Indexes): PlaceSource {
 
   return {
     async suggest(query) {
-      const places = searchPlaces(indexes, query).map(({ entry, name }) => ({
+      const places = searchPlaces(indexes, query).map(({ entry, name, isOnMap }) => ({
         id: entry.id,
         kind: entry.kind,
         name,
-        ...whereabouts(entry, entry, query.language),
+        // A map's place holds only its town's zone.
+        ...whereabouts(entry, entry, query.language, isOnMap ? undefined : entry.timeZone),
       }));
       return toldApart(withoutDuplicates(places), besideOf);
     },

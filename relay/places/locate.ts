@@ -31,8 +31,8 @@ export function whereabouts(
   position: Position,
   around: Surroundings,
   language: string,
+  timeZone = timeZoneAt(position),
 ): Pick<Place, "lat" | "lng" | "area" | "countryCode" | "timeZone"> {
-  const timeZone = timeZoneAt(position);
   // The countries' borders are drawn coarsely and the zones' finely, so a neighbour in the same zone knows better.
   const countryCode =
     (around.timeZone === timeZone ? around.countryCode : null) ?? countryAt(position) ?? around.countryCode ?? null;

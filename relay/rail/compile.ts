@@ -4,7 +4,7 @@ import { boxOf } from "../boxes";
 import { joinIntoLines, type Line } from "./lines";
 import { pointsAlong, thinned } from "./linePoints";
 import { networksOf } from "./networks";
-import { lineFinder, pieceCostSec, pointAt, type RailMap } from "./railMap";
+import { inSpace, lineFinder, pieceCostSec, pointAt, type RailMap } from "./railMap";
 import { platformsOf, type Station } from "./stations";
 import type { Railways } from "./tracks";
 import { headingDeg } from "./turns";
@@ -25,6 +25,7 @@ export function compileRail({ tracks, crossings }: Railways, stations: Station[]
     island: islandsOf(sibling),
     costSec: new Float32Array(sibling.length),
     entryDeg: new Float32Array(sibling.length),
+    entryXyz: new Float32Array(3 * sibling.length),
     sibling,
     topKmh: tracks.reduce((top, { kmh, backKmh = kmh }) => Math.max(top, kmh, backKmh), 1),
     platforms: [],
@@ -35,6 +36,7 @@ export function compileRail({ tracks, crossings }: Railways, stations: Station[]
     const [first, last] = [map.firstPoint[passage >> 1], map.firstPoint[(passage >> 1) + 1] - 1];
     const [start, next] = passage & 1 ? [last, last - 1] : [first, first + 1];
     map.entryDeg[passage] = headingDeg(pointAt(map, start), pointAt(map, next));
+    map.entryXyz.set(inSpace(pointAt(map, start)), 3 * passage);
     for (let piece = first; piece < last; piece++) map.costSec[passage] += pieceCostSec(map, piece, passage & 1);
   }
   const linesNear = lineFinder(map);

@@ -1,6 +1,7 @@
 import Flatbush from "flatbush";
 import { readFileSync, writeFileSync } from "node:fs";
 import { deserialize, serialize } from "node:v8";
+import { METRES_PER_DEG, RAD } from "../../src/lib";
 import type { Position } from "../../src/types/trip";
 import { boxRound, nearestOnLine } from "../boxes";
 import type { System } from "./systems";
@@ -24,10 +25,12 @@ export type RailMap = {
   systems: System[];
   /** By line. A train can get from one line to another only if these are equal. */
   island: Int32Array;
-  /** By passage: what it costs, its heading and its junction as it starts, and the next to start there, in a ring. */
+  /** By passage: what it costs, its heading as it starts, and the next to start at that junction, in a ring. */
   costSec: Float32Array;
   entryDeg: Float32Array;
   sibling: Int32Array;
+  /** By passage: where it starts, as `inSpace` gives it. */
+  entryXyz: Float32Array;
   topKmh: number;
   /** The lines' boxes, as Flatbush keeps them. */
   boxes: Uint8Array;
@@ -44,6 +47,13 @@ export function pieceCostSec(map: RailMap, piece: number, backwards: number, met
 
 export function pointAt({ microDeg }: Pick<RailMap, "microDeg">, point: number): Position {
   return { lat: microDeg[2 * point] / 1e6, lng: microDeg[2 * point + 1] / 1e6 };
+}
+
+/** In metres from the Earth's centre. */
+export function inSpace({ lat, lng }: Position): [x: number, y: number, z: number] {
+  const radiusM = METRES_PER_DEG / RAD;
+  const levelM = radiusM * Math.cos(lat * RAD);
+  return [levelM * Math.cos(lng * RAD), levelM * Math.sin(lng * RAD), radiusM * Math.sin(lat * RAD)];
 }
 
 export type LineFinder = (position: Position, metres: number) => (Platform & { gapM: number })[];

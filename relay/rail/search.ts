@@ -1,10 +1,11 @@
 import FlatQueue from "flatqueue";
 import { metresBetween } from "../../src/lib";
-import { pieceCostSec, pointAt, type Platform, type RailMap } from "./railMap";
-import { MAX_SWITCH_DEG, MIN_REVERSAL_DEG, turnDeg } from "./turns";
+import { inSpace, pieceCostSec, pointAt, type Platform, type RailMap } from "./railMap";
+import { MAX_SWITCH_DEG, MIN_REVERSAL_DEG } from "./turns";
 
 /** A false reversal flips the answer, so one must save this much before it is believed. */
 const REVERSAL_COST_SEC = 60 * 60;
+const STEPS_BETWEEN_CHECKS = 1024;
 
 /** A platform taken one way, with what it costs the rider to use it. */
 export type Call = { platform: Platform; passage: number; costSec: number };
@@ -12,13 +13,18 @@ export type Ride = { board: Call; passages: number[]; alight: Call };
 
 /** A* over passages, not junctions, so that it knows which way the train is moving. `isStopped` ends it early. */
 export function quickestRide(map: RailMap, boards: Call[], alights: Call[], isStopped: () => boolean): Ride | null {
-  const { costSec, entryDeg, sibling, firstPoint } = map;
+  const { costSec, entryDeg, entryXyz, sibling } = map;
   const goal = alights[0].platform.position;
+  const [goalX, goalY, goalZ] = inSpace(goal);
   const goalRadiusM = Math.max(...alights.map(({ platform }) => metresBetween(platform.position, goal)));
-  const leastSecondsFrom = (passage: number): number => {
-    const start = pointAt(map, passage & 1 ? firstPoint[(passage >> 1) + 1] - 1 : firstPoint[passage >> 1]);
-    return (Math.max(0, metresBetween(start, goal) - goalRadiusM) * 3.6) / map.topKmh;
-  };
+  const leastSecPerMetre = 3.6 / map.topKmh;
+  // Through the Earth, which is never longer than over it and needs no trigonometry.
+  function leastSecondsFrom(passage: number): number {
+    const x = entryXyz[3 * passage] - goalX;
+    const y = entryXyz[3 * passage + 1] - goalY;
+    const z = entryXyz[3 * passage + 2] - goalZ;
+    return Math.max(0, Math.sqrt(x * x + y * y + z * z) - goalRadiusM) * leastSecPerMetre;
+  }
 
   // By passage: the cost of reaching its start, and the passage before it, or else ~ the index of the boarding.
   const reachedSec = new Float64Array(costSec.length).fill(Infinity);
@@ -26,12 +32,14 @@ export function quickestRide(map: RailMap, boards: Call[], alights: Call[], isSt
   const isSettled = new Uint8Array(costSec.length);
   const queue = new FlatQueue<number>();
 
+  const [switchDeg, reversalDeg] = [MAX_SWITCH_DEG, MIN_REVERSAL_DEG];
   function leave(passage: number, atSec: number, from: number): void {
-    const exitDeg = entryDeg[passage ^ 1] + 180;
+    const backDeg = entryDeg[passage ^ 1];
     let next = passage ^ 1;
     do {
-      const turn = turnDeg(exitDeg, entryDeg[next]);
-      const nextSec = atSec + (turn >= MIN_REVERSAL_DEG ? REVERSAL_COST_SEC : turn > MAX_SWITCH_DEG ? Infinity : 0);
+      // Both headings are within ±180°, and one that is the way back's is a turn of 180°.
+      const turn = Math.abs(180 - Math.abs(entryDeg[next] - backDeg));
+      const nextSec = atSec + (turn >= reversalDeg ? REVERSAL_COST_SEC : turn > switchDeg ? Infinity : 0);
       if (nextSec < reachedSec[next] && !isSettled[next]) {
         reachedSec[next] = nextSec;
         before[next] = from;
@@ -59,8 +67,8 @@ export function quickestRide(map: RailMap, boards: Call[], alights: Call[], isSt
     alightOn(board.passage, board.costSec - alongSec, ~index, alongSec);
     leave(board.passage, board.costSec - alongSec + costSec[board.passage], ~index);
   });
-  while ((queue.peekValue() ?? Infinity) < bestSec) {
-    if (isStopped()) return null;
+  for (let steps = 0; (queue.peekValue() ?? Infinity) < bestSec; steps++) {
+    if (steps % STEPS_BETWEEN_CHECKS === 0 && isStopped()) return null;
     const passage = queue.pop()!;
     if (isSettled[passage]) continue;
     isSettled[passage] = 1;

@@ -25,8 +25,9 @@ export async function startRailThread(file: string): Promise<RailSource | undefi
       Atomics.store(workerData.stop, 0, 0);
       signal.addEventListener("abort", stop);
       worker.postMessage(placesInOrder(itinerary));
-      const [legs]: (PackedLeg[] | undefined)[] = await once(worker, "message");
+      const [legs]: (PackedLeg[] | Error | undefined)[] = await once(worker, "message");
       signal.removeEventListener("abort", stop);
+      if (legs instanceof Error) throw legs;
       return legs?.map(unpack) ?? null;
     });
 }

@@ -30,8 +30,13 @@ function pack({ points, pieceDurationsSec = [], ...rest }: PathLeg): PackedLeg {
 
 if (hasTrack) {
   const route = railRouter(map);
-  parentPort?.on("message", (places: Position[]) =>
-    parentPort?.postMessage(route(places, () => Atomics.load(stop, 0) === 1)?.map(pack)),
-  );
+  parentPort?.on("message", (places: Position[]) => {
+    try {
+      parentPort?.postMessage(route(places, () => Atomics.load(stop, 0) === 1)?.map(pack));
+    } catch (error) {
+      // Thrown here, it would end the thread, and every later search with it.
+      parentPort?.postMessage(error);
+    }
+  });
 }
 parentPort?.postMessage(hasTrack);

@@ -15,7 +15,7 @@ const ON_THE_MAP = 1.5;
 const NEARNESS_KM = 500;
 
 export type Indexes = { towns: PlaceIndex; map?: PlaceIndex };
-export type Match = Fit & { entry: Entry };
+export type Match = Fit & { entry: Entry; isOnMap: boolean };
 
 export function searchPlaces({ towns, map }: Indexes, { text, language, near }: PlaceQuery): Match[] {
   const typed = termsOf(text, language);
@@ -27,7 +27,7 @@ export function searchPlaces({ towns, map }: Indexes, { text, language, near }: 
       return candidatesIn(index, terms, near).flatMap((entry) => {
         const fit = fitOf(entry, terms, text);
         const standing = entry.rank + nearness(entry, near) + (index === map ? ON_THE_MAP : 0);
-        return fit ? { ...fit, entry, score: fit.score + standing } : [];
+        return fit ? { ...fit, entry, isOnMap: index === map, score: fit.score + standing } : [];
       });
     });
 
