@@ -46,6 +46,7 @@ test("no screen asks any host but the relay, or sends more than its queries", as
 for (const colorScheme of ["light", "dark"] as const) {
   test(`an accessibility scan finds nothing serious, ${colorScheme}`, async ({ page, rider }) => {
     await page.emulateMedia({ colorScheme });
+    await page.reload();
     await page.evaluate(axeSource);
     const found = [];
     await tour(page, rider, async (screen) => {

@@ -120,6 +120,13 @@ test("in Arabic a recent is swiped away to the right", async ({ page, rider }) =
   await expect(rider.text(ar.recents.empty)).toBeVisible();
 });
 
+test("the colours follow the system while the app is open", async ({ page, rider }) => {
+  const title = rider.text("No recent trips yet");
+  await expect(title).toHaveCSS("color", "rgb(76, 99, 87)");
+  await page.emulateMedia({ colorScheme: "dark" });
+  await expect(title).toHaveCSS("color", "rgb(163, 186, 173)");
+});
+
 test("the traffic side and the time format follow Settings", async ({ rider }) => {
   await rider.plan({ vehicle: "car", at: "2027-03-20T15:00" });
   await expect(rider.part("hint")).toContainText("behind the driver, who sits on the right");

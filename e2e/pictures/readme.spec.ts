@@ -6,8 +6,8 @@ import { expect, test } from "../rider";
 const TRIPS = [
   { map: "porto-alegre", vehicle: "bus", from: "Mercado", to: "-30.075, -51.195", at: "2027-04-06T09:00" },
   { map: "vde8.2-rail", vehicle: "train", from: "Erfurt Hbf", to: "Halle Hbf", at: "2027-01-06T12:30" },
-  { map: "andorra", vehicle: "car", from: "Soldeu", to: "Andorra la Vella", at: "2027-05-20T17:00" },
-  { map: "burla-india", vehicle: "auto", from: "Hirakud", to: "Burla", at: "2027-01-06T13:00" },
+  { map: "andorra", vehicle: "car", from: "Soldeu", to: "Sant Julia", at: "2027-03-20T15:30" },
+  { map: "burla-india", vehicle: "auto", from: "Hirakud", to: "Burla", at: "2027-01-06T14:30" },
 ];
 
 test("Result for the four vehicles, side by side", async ({ page, rider }) => {
@@ -15,8 +15,8 @@ test("Result for the four vehicles, side by side", async ({ page, rider }) => {
   const pictures = [];
   for (const [index, trip] of TRIPS.entries()) {
     const relay = await serveMap(sharedPath(`data/osm/${trip.map}.osm.pbf`));
-    await page.goto(relay.url);
     await page.emulateMedia({ colorScheme: index % 2 ? "dark" : "light" });
+    await page.goto(relay.url);
     await rider.plan(trip);
     await expect(rider.part("reasons")).toBeVisible();
     pictures.push((await page.screenshot()).toString("base64"));

@@ -41,7 +41,8 @@ export function useBrowserHistory(navigation: NavigationContainerRef<ScreenParam
     const depth = browserDepth();
     const isNew = routes.some(({ key }, i) => i > 0 && key !== knownVisits()[i]?.key);
     keepInTab("screens", [...routes, ...(isNew ? [] : knownVisits().slice(routes.length))]);
-    history.replaceState({ depth }, "", routes[depth - 1] && addressOf(routes[depth - 1]));
+    const shown = routes[depth - 1] && addressOf(routes[depth - 1]);
+    if (shown && shown !== location.pathname) history.replaceState({ depth }, "", shown);
     routes.slice(depth).forEach((route, i) => history.pushState({ depth: depth + i + 1 }, "", addressOf(route)));
     isGoingBack.current = routes.length < depth;
     if (isGoingBack.current) history.go(routes.length - depth);

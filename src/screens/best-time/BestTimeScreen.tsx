@@ -1,7 +1,7 @@
 import { useMemo, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { ApproximateNotice } from "@/components/ApproximateNotice";
-import { AfterFirstPaint } from "@/components/AfterFirstPaint";
+import { AfterFirstPaint, useIsPainted } from "@/components/AfterFirstPaint";
 import { Page } from "@/components/Page";
 import { Panel } from "@/components/Panel";
 import { useNow } from "@/components/useNow";
@@ -13,7 +13,7 @@ import { pickBestDeparture, scanSeats, type Departure, type ScanWindow } from "@
 import { feasible } from "@/state/answer";
 import { leavingAt } from "@/state/requests";
 import { usePhrases, useTripClock } from "@/state/wording";
-import { SPACE } from "@/theme/metrics";
+import { SPACE, TOUCH_SIZE } from "@/theme/metrics";
 import type { ScreenProps } from "@/types/screens";
 import type { RoutePath, TripRequest } from "@/types/trip";
 import { COLUMNS, ScoreBar } from "./ScoreBar";
@@ -38,6 +38,7 @@ function BestTime({ request, path, onOpen }: Props): ReactElement {
   const [window, setWindow] = useState<ScanWindow>({ windowHours: 6, stepMin: 30 });
   const departures = useMemo(() => scanSeats(path, feasible(request, path), window), [path, request, window]);
   const { top, advised, wonBy, inDaylight, leastSun, gone } = pickBestDeparture(departures, useNow());
+  const isPainted = useIsPainted();
   const { approximate } = path;
   const timeOf = (departure: Departure): { time: string } => ({ time: clock.time(msOf(departure)) });
   // On an approximate route the rider sees only bands, and must see a difference.
@@ -93,7 +94,14 @@ function BestTime({ request, path, onOpen }: Props): ReactElement {
             {t("strip.label")}
           </Words>
         </View>
-        {departures.map(barFor)}
+        {/* The best bar comes with the first frame, and the others round it with the next. */}
+        {departures.map((departure) =>
+          isPainted || departure === top ? (
+            barFor(departure)
+          ) : (
+            <View key={departure.departureAt} style={styles.awaited} />
+          ),
+        )}
       </Panel>
       <AfterFirstPaint>
         {approximate && <ApproximateNotice />}
@@ -105,6 +113,7 @@ function BestTime({ request, path, onOpen }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   chart: { padding: SPACE.snug, gap: 0 },
+  awaited: { height: TOUCH_SIZE },
   advice: { paddingHorizontal: SPACE.snug, paddingTop: SPACE.tight },
   heads: {
     flexDirection: "row",

@@ -37,12 +37,10 @@ export function traceOf(legs: Leg[]): Trace {
         .slice(i === 0 ? 0 : 1)
         .map((point) => {
           const { x, y } = toSpot(point, lng);
-          [min.x, min.y, max.x, max.y] = [
-            Math.min(min.x, x),
-            Math.min(min.y, y),
-            Math.max(max.x, x),
-            Math.max(max.y, y),
-          ];
+          min.x = Math.min(min.x, x);
+          min.y = Math.min(min.y, y);
+          max.x = Math.max(max.x, x);
+          max.y = Math.max(max.y, y);
           return { x, y, segment };
         });
     }),

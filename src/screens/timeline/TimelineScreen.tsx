@@ -1,5 +1,6 @@
 import { useMemo, useState, type ReactElement } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
+import { AfterFirstPaint } from "@/components/AfterFirstPaint";
 import { ApproximateNotice } from "@/components/ApproximateNotice";
 import { LightLegend } from "@/components/LightStrip";
 import { Ground, useColumn } from "@/components/Page";
@@ -37,8 +38,13 @@ function Timeline({ trip }: { trip: Trip }): ReactElement {
         data={rows}
         renderItem={({ item }) => <TimelineEntry row={item} clock={clock} onToggle={toggle} />}
         ListHeaderComponent={<Edge trip={trip} end="leaves" />}
-        ListFooterComponent={<Edge trip={trip} end="arrives" />}
-        initialNumToRender={10}
+        ListFooterComponent={
+          <AfterFirstPaint>
+            <Edge trip={trip} end="arrives" />
+          </AfterFirstPaint>
+        }
+        initialNumToRender={4}
+        updateCellsBatchingPeriod={0}
         windowSize={7}
         contentContainerStyle={useColumn()}
       />
