@@ -1,6 +1,5 @@
 /** A leg stays on one of these. Light rail and trams are one, as the same cars often run on both. */
-export const SYSTEMS = ["main", "metro", "tram", "monorail"] as const;
-export type System = (typeof SYSTEMS)[number];
+export type System = "main" | "metro" | "tram" | "monorail";
 
 /** By the value of the `railway` tag, with the speed limit that is usual where none is mapped. */
 export const RAILWAYS: Record<string, { system: System; usualKmh: number } | undefined> = {

@@ -62,7 +62,7 @@ export function verdictOf({ analysis, approximate }: Trip): {
   return { side: analysis.overallSide, score: analysis.overallScore, sunless: analysis.sunless, approximate };
 }
 
-export function useTrafficSide({ origin }: TripRequest): Side | null {
+function useTrafficSide({ origin }: TripRequest): Side | null {
   return trafficSideFor(usePreference("trafficSide"), origin.countryCode);
 }
 

@@ -1,7 +1,7 @@
 import type { Position } from "../../types/trip";
 import { RAD, signedDeg } from "../angles";
 
-export const EARTH_RADIUS_M = 6_371_008.8;
+const EARTH_RADIUS_M = 6_371_008.8;
 export const METRES_PER_DEG = EARTH_RADIUS_M * RAD;
 
 /** Great-circle distance, by the haversine formula. */

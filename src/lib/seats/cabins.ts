@@ -5,7 +5,7 @@ import type { Side, Vehicle } from "../../types/trip";
 export type Span = [number, number];
 type Point = [x: number, y: number, z: number];
 
-export const BUS_ROWS = ["front", "middle", "back"] as const;
+const BUS_ROWS = ["front", "middle", "back"] as const;
 export type BusRow = (typeof BUS_ROWS)[number];
 type TrainSeatId = `${Side}-${"window" | "aisle"}`;
 export type SeatId =

@@ -3,7 +3,7 @@ import type { Vehicle } from "@/types/trip";
 
 // The plan is drawn in points, at a fixed size.
 export const PLAN_WIDTH = 280;
-export const CENTRE = PLAN_WIDTH / 2;
+const CENTRE = PLAN_WIDTH / 2;
 /** Above and below the vehicle, for a sun that is ahead or behind. */
 export const PLAN_MARGIN = 14;
 const SUN_RADIUS = 15;
