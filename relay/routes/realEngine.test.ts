@@ -2,7 +2,7 @@ import { readFileSync, rmSync } from "node:fs";
 import { join } from "node:path";
 import { analyseTrip } from "../../src/lib";
 import { runMapCommand, scratchFolder } from "../../testing/processes";
-import { at, extractOf, tunnelKm } from "../testing/drawing";
+import { at, extractOf, metres, tunnelKm } from "../testing/drawing";
 import { apiOver, json, mockSource, startRelay } from "../testing/loopback";
 import { describeWith, ROAD_TOOLS } from "../testing/needs";
 import { trip } from "../testing/replies";
@@ -20,6 +20,9 @@ const WAYS = [
   ["highway=primary", [100, 0], [100, 20]],
   ["route=ferry,motor_vehicle=yes,duration=02:00", [100, 20], [108, 21], [110, -40]],
   ["highway=primary", [110, -40], [111, -39]],
+  // Lanes that end near the tunnel's roof and near the ferry's course.
+  ["highway=residential", [0, 0], [21.5, -0.2]],
+  ["highway=residential", [100, 0], [104, 20.3]],
 ];
 const across = (vehicle, changes = {}) => trip({ origin: at(-0.9, 0), destination: at(52.9, 0), vehicle, ...changes });
 // Valhalla's server names these errors so, in OSRM's format.
@@ -78,6 +81,15 @@ describeWith(ROAD_TOOLS, "Valhalla's engine", () => {
     expect((3.6 * bus.distanceM) / bus.durationSec).toBeGreaterThan(80);
     expect(auto.points).toContainEqual(at(0, 19));
     expect((3.6 * auto.distanceM) / auto.durationSec).toBeLessThanOrEqual(45);
+  });
+
+  test.each([
+    ["over a tunnel", [-0.9, 0], [21.5, 0], [21.5, -0.2]],
+    ["beside a ferry's course", [100, 0], [104, 20.5], [104, 20.3]],
+  ])("a place %s is reached by its lane", async (_, from, to, lanesEnd) => {
+    const { body } = await local.ask("route", trip({ origin: at(...from), destination: at(...to), vehicle: "car" }));
+    expect(body.legs[0]).toMatchObject({ tunnels: [], ferries: [] });
+    expect(metres(body.legs[0].points.at(-1), at(...lanesEnd))).toBeLessThan(10);
   });
 
   test("a ferry's two hours do not count towards the side", async () => {

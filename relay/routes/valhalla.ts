@@ -17,10 +17,13 @@ const COSTING: Record<Vehicle, object> = {
   train: CAR,
 };
 
+/** Nobody gets on in the tunnel that runs under their place, or on the ferry that passes it. */
+const BOARDING = { search_cutoff: MAX_SNAP_METRES, search_filter: { exclude_tunnel: true, exclude_ferry: true } };
+
 /** One request serves the local map and a remote server. */
 export function valhallaRequest(itinerary: Itinerary<Position>): object {
   return {
-    locations: placesInOrder(itinerary).map(({ lat, lng }) => ({ lat, lon: lng, search_cutoff: MAX_SNAP_METRES })),
+    locations: placesInOrder(itinerary).map(({ lat, lng }) => ({ lat, lon: lng, ...BOARDING })),
     ...COSTING[itinerary.vehicle],
     format: "osrm",
     shape_format: "polyline6",
