@@ -37,6 +37,8 @@ describeWith(["osmium"], "a map's own places", () => {
   test.each([
     ["oldham green", "Öldham Green"],
     ["oeldham", "Öldham Green"],
+    ["oldhamgreen", "Öldham Green"],
+    ["12a Mill St, Eastwick EW1 2AB", "Mill Street"],
     ["ईस्टविक", "ईस्टविक"],
   ])("%s is shown as %s", async (text, name) => expect((await suggest(text))[0].name).toBe(name));
 

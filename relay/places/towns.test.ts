@@ -59,6 +59,8 @@ test.each([
   ["St-Nazaire", "Saint-Nazaire", "FR"],
   ["Chalakudy", "Chalakudi", "IN"],
   ["Angamaly", "Angamāli", "IN"],
+  ["newyork", "New York", "US"],
+  ["Thiruvanantha Puram", "Thiruvananthapuram", "IN"],
   ["Jayapura", "Jayapura", "ID"],
   ["Grindelwald", "Grindelwald", "CH"],
 ])("%s finds %s first", async (text, name, countryCode) => {

@@ -19,6 +19,14 @@ export function isArea({ kind }: Pick<Entry, "kind">): boolean {
   return isSettlement(kind) || kind === "neighbourhood";
 }
 
+function isTwin(area: Entry, listed: Entry): boolean {
+  if (metresBetween(area, listed) >= TWIN_METRES[area.kind === "town" ? "town" : "other"]) return false;
+  const folded = (names: string[]): string[] => spellingsOf(names).map(({ words }) => words.join());
+  // Among a city's other names are those of the villages that it grew from, which are now its neighbourhoods.
+  const theirs = folded(listed.kind === "town" && area.kind !== "town" ? listed.names.slice(0, 1) : listed.names);
+  return folded(area.names).some((name) => theirs.includes(name));
+}
+
 /** Gives each of a map's places its district, town, region and country, from the map's `areas` and the world's towns. */
 export function addressBook(areas: NewEntry[], towns: PlaceIndex): (entry: NewEntry) => NewEntry {
   const cells = new LRUCache<string, Entry[], Position>({
@@ -32,12 +40,7 @@ export function addressBook(areas: NewEntry[], towns: PlaceIndex): (entry: NewEn
 
   /** A town that GeoNames also has takes its id, so that it is one row, and its other names and its size. */
   function withTwin(area: NewEntry): NewEntry {
-    const namesOf = ({ names }: Entry): string[] => spellingsOf(names).map(({ words }) => words.join());
-    const own = namesOf(area);
-    const reach = area.kind === "town" ? TWIN_METRES.town : TWIN_METRES.other;
-    const twins = townsNear(area).filter(
-      (town) => metresBetween(town, area) < reach && namesOf(town).some((name) => own.includes(name)),
-    );
+    const twins = townsNear(area).filter((town) => isTwin(area, town));
     const twin = leastBy(twins, (town) => metresBetween(town, area));
     const inside = {
       ...surroundingsAmong(twin && isSettlement(twin.kind) ? [twin] : townsNear(area), area),
@@ -48,6 +51,8 @@ export function addressBook(areas: NewEntry[], towns: PlaceIndex): (entry: NewEn
       ...area,
       ...inside,
       id: twin.id,
+      // A city's centre is often mapped as a suburb of the same name, and the city must stay a town.
+      kind: twin.kind === "town" ? twin.kind : area.kind,
       rank: Math.max(area.rank, twin.rank),
       names: [...new Set([...area.names, ...twin.names])],
     };

@@ -3,9 +3,9 @@ import type { Position } from "../../../src/types/trip";
 import { Refusal } from "../../refusal";
 
 const NUMBER = String.raw`\d+(?:[.,]\d+)?`;
-/** Degrees, minutes and seconds, of which only the last may have a fraction. */
+/** Degrees, minutes and seconds, of which only the last may have a fraction. "0030" may be 30° or 0° 30'. */
 const SIZE = new RegExp(
-  String.raw`^(?:${NUMBER} ?°?|\d+ ?[° :] ?(?<minutes>${NUMBER}) ?'?|\d+ ?[° :] ?(?<wholeMinutes>\d+) ?[' :] ?(?<seconds>${NUMBER}) ?"?)$`,
+  String.raw`^(?!\d{4})(?:${NUMBER} ?°?|\d+ ?[° :] ?(?<minutes>${NUMBER}) ?'?|\d+ ?[° :] ?(?<wholeMinutes>\d+) ?[' :] ?(?<seconds>${NUMBER}) ?"?)$`,
 );
 const ANGLE = /^(?<before>[NSEW])? ?(?<sign>[-+])? ?(?<size>\d.*?) ?(?<after>[NSEW])?$/;
 
@@ -13,6 +13,18 @@ const ANGLE = /^(?<before>[NSEW])? ?(?<sign>[-+])? ?(?<size>\d.*?) ?(?<after>[NS
 const ONLY_COORDINATE_SIGNS = /^[-+\d .,;/:°'"NSEWO]+$/;
 /** The postcodes "E1 6" and "114 55" have none of these. */
 const SURE_SIGN = /\d[.,]\d.*[\d]|\d ?[,;] ?[-+]?\d|°.*\d|^[NS] ?\d.* [EW] ?\d|\d ?[NS].*\d ?[EW]$/;
+/** Two long decimals, or degrees and minutes twice, which no name has. */
+const HOLDS_COORDINATES = /\d[.,]\d{4}.*\d[.,]\d{4}|\d ?° ?\d.*\d ?° ?\d/;
+/** How Russian, Chinese and Japanese write the hemispheres and the units. */
+const WORDS_FOR_SIGNS: [RegExp, string][] = [
+  [/С\.\s?Ш\.?|北[纬緯]/g, "N"],
+  [/Ю\.\s?Ш\.?|南[纬緯]/g, "S"],
+  [/В\.\s?Д\.?|[东東][经経經]/g, "E"],
+  [/З\.\s?Д\.?|西[经経經]/g, "W"],
+  [/度/g, "°"],
+  [/分/g, "'"],
+  [/秒/g, '"'],
+];
 const LABELLED = /^LAT(?:ITUDE)?[ :=]*(.+?)[,;& ]+L(?:NG|ON|ONG|ONGITUDE)[ :=]*([-+\dEW].*)$/;
 const LABELLED_BACKWARDS = /^L(?:NG|ON|ONG|ONGITUDE)[ :=]*([-+\dEW].*?)[,;& ]+LAT(?:ITUDE)?[ :=]*(.+)$/;
 
@@ -24,7 +36,7 @@ type Angle = { deg: number; axis?: "lat" | "lng"; parts: number; hasMarks: boole
  */
 export function readCoordinates(text: string): Position | null {
   const plain = plainSigns(text);
-  if (!ONLY_COORDINATE_SIGNS.test(plain) || !SURE_SIGN.test(plain)) return null;
+  if (!(ONLY_COORDINATE_SIGNS.test(plain) ? SURE_SIGN : HOLDS_COORDINATES).test(plain)) return null;
 
   const readings = new Map(
     divisionsOf(plain)
@@ -43,11 +55,10 @@ export function readCoordinates(text: string): Position | null {
 }
 
 function plainSigns(text: string): string {
-  return text
+  return WORDS_FOR_SIGNS.reduce((plain, [word, sign]) => plain.replace(word, sign), text.toUpperCase())
     .replace(/[º˚ᵒ*]/g, "°")
     .replace(/[′’‘´`ʹ]/g, "'")
     .normalize("NFKC")
-    .toUpperCase()
     .replace(/\p{Cf}/gu, "")
     .replace(/\p{Nd}/gu, toWesternDigit)
     .replace(/''|′′|[”“ʺ]/g, '"')

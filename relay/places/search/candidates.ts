@@ -7,7 +7,7 @@ import type { Term } from "./terms";
 // These bound the work of any query, whatever the size of the index.
 const ROWS_EACH = 16;
 const MAX_TERMS = 6;
-const MAX_READINGS = 48;
+const MAX_WHOLE_NAMES = 48;
 const MAX_COMPLETIONS = 12;
 /** The index has lists for prefixes up to this long. For a longer one, SQLite first merges every word's list. */
 const INDEXED_PREFIX = 3;
@@ -32,12 +32,12 @@ export function candidatesIn(index: PlaceIndex, terms: Term[], near?: Position):
 }
 
 function wholeName(terms: Term[]): string {
-  const readings = terms.reduce<string[][]>(
+  const names = terms.reduce<string[][]>(
     (starts, { forms, slips }) =>
-      [...forms, ...slips].flatMap((word) => starts.map((start) => [...start, word])).slice(0, MAX_READINGS),
+      [...forms, ...slips].flatMap((word) => starts.map((start) => [...start, word])).slice(0, MAX_WHOLE_NAMES),
     [[]],
   );
-  return marked(readings.map(nameMark));
+  return marked(names.map(nameMark));
 }
 
 function partOfName(terms: Term[], index: PlaceIndex): string {

@@ -6,7 +6,8 @@ import type { PlaceIndex } from "../index/read";
 import { MAX_SUGGESTIONS, type PlaceQuery } from "../source";
 import { candidatesIn } from "./candidates";
 import { fitOf, type Fit } from "./fit";
-import { termsOf, withSlips, type Term } from "./terms";
+import { READINGS } from "./readings";
+import { termsOf, type Term } from "./terms";
 
 // On the scale of an entry's rank.
 const NEXT_DOOR = 4;
@@ -21,18 +22,20 @@ export function searchPlaces({ towns, map }: Indexes, { text, language, near }: 
   const typed = termsOf(text, language);
   if (typed.length === 0) return [];
 
-  const matchesFor = (termsFor: (index: PlaceIndex) => Term[]): Match[] =>
-    (map ? [map, towns] : [towns]).flatMap((index) => {
-      const terms = termsFor(index);
-      return candidatesIn(index, terms, near).flatMap((entry) => {
-        const fit = fitOf(entry, terms, text);
-        const standing = entry.rank + nearness(entry, near) + (index === map ? ON_THE_MAP : 0);
-        return fit ? { ...fit, entry, isOnMap: index === map, score: fit.score + standing } : [];
-      });
+  const matchesIn = (index: PlaceIndex, terms: Term[]): Match[] =>
+    candidatesIn(index, terms, near).flatMap((entry) => {
+      const fit = fitOf(entry, terms, text);
+      const standing = entry.rank + nearness(entry, near) + (index === map ? ON_THE_MAP : 0);
+      return fit ? { ...fit, entry, isOnMap: index === map, score: fit.score + standing } : [];
     });
 
-  const asTyped = matchesFor(() => typed);
-  return bestOf(asTyped.length > 0 ? asTyped : matchesFor((index) => typed.map((term) => withSlips(term, index))));
+  for (const read of READINGS) {
+    const matches = (map ? [map, towns] : [towns]).flatMap((index) =>
+      read(typed, index).flatMap((terms) => matchesIn(index, terms)),
+    );
+    if (matches.length > 0) return bestOf(matches);
+  }
+  return [];
 }
 
 function nearness(place: Position, near?: Position): number {
