@@ -7,6 +7,7 @@ export type { RatedSeat, SunBand } from "./advice/seatChoice";
 export type { Sentence } from "./advice/sentences";
 export { trafficSideFor } from "./advice/traffic";
 export { RAD, signedDeg } from "./angles";
+export { isoOf } from "./instants";
 export { backwardsPath, straightPath } from "./route/approximate";
 export {
   findPlaceClash,
@@ -25,6 +26,6 @@ export { analyseTrip, type TripOutcome } from "./trip/analyse";
 export { joinIntoRuns, lightOf, LIGHTS, shapeOf, type Light, type Run } from "./trip/runs";
 export { candidateCount, MAX_CANDIDATES, scanDepartures, type ScanWindow } from "./trip/scan";
 export { sideHangsOnArrival } from "./trip/timeDoubt";
-export { findTimeFault, isoOf, sum, type TimeFault } from "./trip/timing";
+export { findTimeFault, sum, type TimeFault } from "./trip/timing";
 export { endMsOf, otherSide } from "./trip/verdict";
 export type { RoutePath } from "../types/trip";

@@ -1,8 +1,9 @@
 import type { DepartureScan, RoutePath, ScanPoint } from "../../types/trip";
+import { isoOf } from "../instants";
 import { plotCourse } from "../route/course";
 import { groupIntoSpans, type Span } from "./spans";
 import { sweepSun } from "./sweep";
-import { departureMsOf, isoOf, scheduleOf, type TripTiming } from "./timing";
+import { departureMsOf, scheduleOf, type TripTiming } from "./timing";
 import { judgeSides } from "./verdict";
 
 export const MAX_CANDIDATES = 25;

@@ -1,10 +1,10 @@
 import type { Exposure, Segment, TimedLeg } from "../../types/trip";
 import { compassDeg, RAD } from "../angles";
+import { isoOf } from "../instants";
 import type { Course } from "../route/course";
 import { sunInCabin } from "./cabinSun";
 import { groupIntoSpans } from "./spans";
 import { sweepSun, type SunTotals } from "./sweep";
-import { isoOf } from "./timing";
 
 /** Gives a course its departure time: the legs with their segments, and the sums over all of them. */
 export function timeCourse(course: Course, departureMs: number): { legs: TimedLeg[]; totals: SunTotals } {

@@ -67,7 +67,3 @@ export function scheduleOf(path: RoutePath, timing: TripTiming): Schedule {
     legs === shares.length ? movingSec : Math.floor((movingSec * sum(shares.slice(0, legs))) / sum(shares));
   return { vehicle, legsSec: shares.map((_, i) => endOf(i + 1) - endOf(i)), waitsSec };
 }
-
-export function isoOf(utcMs: number): string {
-  return new Date(Math.round(utcMs)).toISOString();
-}
