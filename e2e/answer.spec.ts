@@ -47,6 +47,19 @@ test("when the sun changes side, the moves are offered whole, on Result and in t
   await expect(rider.part("share-card")).toContainText(moves);
 });
 
+test("a share of a trip with stops names them, and gives each leg's side", async ({ page, context, rider }) => {
+  await context.grantPermissions(["clipboard-read", "clipboard-write"]);
+  await rider.plan({ stops: ["Thrissur", "Aluva"], to: "Kozhikode", vehicle: "car", at: "2027-03-20T07:00" });
+  await rider.tap("Share");
+  await rider.tap("Text");
+  await expect(rider.text("Copied to the clipboard.")).toBeVisible();
+  const texts = [await page.evaluate(() => navigator.clipboard.readText()), await rider.part("share-card").innerText()];
+  for (const text of texts)
+    expect(text).toMatch(
+      /via Thrissur, Aluva[^]*Kochi to Thrissur.*LEFT\nThrissur to Aluva.*RIGHT\nAluva to Kozhikode.*LEFT/,
+    );
+});
+
 test("the strip shows the plan at a moment, by button or by drag", async ({ page, rider }) => {
   await rider.followLegs(420);
   await rider.plan({ at: "2027-03-20T09:30" });

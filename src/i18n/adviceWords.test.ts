@@ -37,7 +37,7 @@ test("the hint names the marked seat, on the headline's side", () => {
 
 test("either side is followed by no side, but for the driver's and a seat with less sun", () => {
   whoeverReads(/either side/, ({ staying, advice, vehicle }) => {
-    expect(staying.replace(/sits on the \w+|gets least: .*/g, "")).not.toMatch(/left|right/i);
+    expect(staying.replace(/sits on the \w+|Least sun: .*/g, "")).not.toMatch(/left|right/i);
     expect(advice.twin?.id).toBe(vehicle === "bus" || vehicle === "train" ? mirror(advice.marked.id) : undefined);
   });
 });
@@ -48,7 +48,7 @@ test("the worth gives the plan's own figures", () => {
     expect([+own, +across]).toEqual([shown(result, id), shown(result, mirror(id))]);
     expect(Math.abs(own - across)).toBeGreaterThan(2);
     // Where the plan goes against the headline, a sentence says why and names a better seat.
-    if (+across < +own) expect(result.staying).toMatch(/gets least/);
+    if (+across < +own) expect(result.staying).toMatch(/Least sun/);
   });
   whoeverReads(/hardly matters/, (result) => {
     const { id } = result.advice.marked;
@@ -68,7 +68,7 @@ test("no end or window is called the shaded one when the plan shows it as the su
 });
 
 test("a seat that is said to get least does, and is never the driver's", () => {
-  whoeverReads(/gets least: (.*)\./, (result, name) => {
+  whoeverReads(/Least sun: (.*)\./, (result, name) => {
     const id = name === "Front passenger seat" ? `front-${result.trafficSide}` : idNamed(name);
     const open = result.advice.seats.filter(
       (seat) => result.vehicle !== "car" || seat.row === "back" || seat.id === `front-${result.trafficSide}`,
@@ -116,21 +116,28 @@ test("a rider who faces as told has the sun behind them for most of the time", (
   });
 });
 
+function expectSunFrom({ outcome, clock }, side, from) {
+  const start = segmentsOf(outcome).findIndex(({ startMs }) => clock.time(startMs) === from);
+  const next = segmentsOf(outcome)
+    .slice(start)
+    .filter(({ exposure, sunlitSec }) => exposure === side && sunlitSec > 0);
+  expect(start).toBeGreaterThanOrEqual(0);
+  expect(sum(next.map(({ sunlitSec }) => sunlitSec))).toBeGreaterThanOrEqual(240);
+}
+
 test("low sun and a shade are on the side that the sun is on, at the time given", () => {
-  for (const pattern of [
-    /Low sun on the (left|right) from (.*?) to/,
-    /shade on the rear (left|right) side window helps from (.*?) to/,
-  ]) {
-    whoeverReads(pattern, ({ outcome, clock, headline }, side, from) => {
-      const start = segmentsOf(outcome).findIndex(({ startMs }) => clock.time(startMs) === from);
-      const next = segmentsOf(outcome)
-        .slice(start)
-        .filter(({ exposure, sunlitSec }) => exposure === side && sunlitSec > 0);
-      expect(start).toBeGreaterThanOrEqual(0);
-      expect(sum(next.map(({ sunlitSec }) => sunlitSec))).toBeGreaterThanOrEqual(240);
-      expect(headline).toBe(`Sit on the ${other(side).toUpperCase()}`);
+  const shade = String.raw`A shade on the rear (left|right) side window helps from ([^.]*?) to [^.]*\.`;
+  for (const pattern of [/Low sun on the (left|right) from (.*?) to/, new RegExp(`^${shade}$`, "m")]) {
+    whoeverReads(pattern, (result, side, from) => {
+      expectSunFrom(result, side, from);
+      expect(result.headline).toBe(`Sit on the ${other(side).toUpperCase()}`);
     });
   }
+  whoeverReads(new RegExp(`${shade} ${shade}`), (result, side, from, laterSide, laterFrom) => {
+    expect(laterSide).toBe(other(side));
+    expectSunFrom(result, side, from);
+    expectSunFrom(result, laterSide, laterFrom);
+  });
 });
 
 test("a rider who makes the moves saves what was promised, and is never sent to the side that they are on", () => {

@@ -31,7 +31,7 @@ test("a car with two stops is told of every change, and ends on the left", () =>
 
 test("sun through a car's rear window is named, with the seat that gets least", () => {
   expect(tryOut("car", [KOCHI, THRISSUR], "2027-12-21T09:00").staying).toMatch(
-    /rear window, so this gets least: Front passenger seat/,
+    /rear window\. Least sun: Front passenger seat/,
   );
 });
 
@@ -63,6 +63,30 @@ test("a ferry gets a note with its times", () => {
   );
   expect(readResult(path, { vehicle: "bus", departureAt: "2027-03-20T08:00Z" }).staying).toMatch(
     /^Sit on the LEFT[^]*ferry, from 08:22 to 10:22/,
+  );
+});
+
+test("with two ferries, the note's times take in no road", () => {
+  const points = grid([0, 0], [0, 2000], [0, 60_000], [0, 70_000]);
+  const path = pathOf(
+    leg(points, 100, {
+      pieceDurationsSec: [10, 60, 30],
+      ferries: [
+        [0, 1],
+        [2, 3],
+      ],
+    }),
+  );
+  expect(readResult(path, { vehicle: "car", departureAt: "2027-03-20T08:00Z" }).staying).toMatch(
+    /ferry, from 09:10 to 09:40/,
+  );
+});
+
+test("a car that turns back needs a shade on each rear window in turn", () => {
+  const path = pathOf(leg([KOCHI, THRISSUR], 90), leg([THRISSUR, KOCHI], 30));
+  const { staying } = readResult(path, { vehicle: "car", departureAt: "2027-03-20T07:30+05:30" }, null, "Asia/Kolkata");
+  expect(staying).toMatch(
+    /right side window helps from 07:30 to 09:00\. .* left side window helps from 09:00 to 09:30/,
   );
 });
 

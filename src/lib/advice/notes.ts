@@ -3,13 +3,14 @@ import { CABINS } from "../seats/cabins";
 import { sunPerSeat } from "../seats/seatSun";
 import { sunEventsBetween } from "../sun/events";
 import { endMsOf, isSunlit, otherSide, secondsOf, sumBySide, sunlitSide } from "../trip/verdict";
-import { longestSpell, periodOf, type Period } from "./spells";
+import { longestGroup, longestSpell, periodOf, type Period } from "./spells";
 import type { Story } from "./story";
 
 const LOW_SUN_MAX_DEG = 15;
 const GLARE_HALF_ANGLE_DEG = 30;
 const HIGH_SUN_MIN_DEG = 70;
 const EVENT_SEARCH_MS = 30 * 60_000;
+const ASHORE_MS = 60_000;
 /** Less shows as 0 on the plan. */
 const NOTICED_MIN = 0.5;
 /** A side is named only if it has this share of the low sun. */
@@ -53,8 +54,12 @@ export function findNotes({ vehicle, side, segments, moves, reversalsMs }: Facts
   return [...notes, ...sunEventsOnTheWay(segments)];
 }
 
+/** For the longest crossing, as one period over several would take in the road between them. */
 export function ferryNotes(segments: Segment[]): Note[] {
-  const afloat = segments.filter((segment) => segment.onFerry);
+  const afloat = longestGroup(
+    segments.filter(({ onFerry }) => onFerry),
+    ASHORE_MS,
+  );
   return afloat.length > 0 ? [{ kind: "ferry", ...periodOf(afloat) }] : [];
 }
 

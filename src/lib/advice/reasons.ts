@@ -93,13 +93,14 @@ function windowToShade({ side, segments }: Story): Sentence[] {
     const isThrough = (segment: Segment): boolean => sunlitSide(segment) === window && !isBehind(segment);
     return longestSpell(segments.filter((segment) => isThrough(segment) && litShare(segment) >= SHADE_FROM_SHARE));
   };
-  const spells = { left: sunAt("left"), right: sunAt("right") };
-  if (spells.left && spells.right) {
-    return [
-      { key: "car.shade.both", ...periodOf([...spells.left, ...spells.right].sort((a, b) => a.startMs - b.startMs)) },
-    ];
-  }
-  const sunny = side !== "either" && otherSide(side);
-  const spell = sunny && spells[sunny];
-  return spell ? [{ key: `car.shade.${sunny}`, ...periodOf(spell) }] : [];
+  const [first, second] = (["left", "right"] as const)
+    .flatMap((window) => {
+      const spell = sunAt(window);
+      return spell ? { key: `car.shade.${window}` as const, ...periodOf(spell) } : [];
+    })
+    .sort((a, b) => a.fromMs - b.fromMs);
+  if (!second) return side !== "either" && first?.key === `car.shade.${otherSide(side)}` ? [first] : [];
+  // The sun crosses over once, so one shade serves each window in turn. "Either" names no side.
+  if (side !== "either" && first.toMs <= second.fromMs) return [first, second];
+  return [{ key: "car.shade.both", fromMs: first.fromMs, toMs: Math.max(first.toMs, second.toMs) }];
 }
