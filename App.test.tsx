@@ -38,11 +38,12 @@ describe("the answer", () => {
   });
 
   test.each([
-    ["09:00", "Sit on the LEFT"],
-    ["15:00", "Sit on the RIGHT"],
-  ])("due north at %s: %s", async (time, headline) => {
+    ["09:00", "Sit on the LEFT", /sun comes mostly from the right/],
+    ["15:00", "Sit on the RIGHT", /sun comes mostly from the left/],
+  ])("due north at %s: %s", async (time, headline, description) => {
     await plan({ destination: { ...thrissur, lng: kochi.lng }, typedTime: `2027-03-20T${time}` });
     expectText(headline);
+    expect(screen.getByLabelText(description)).toBeOnTheScreen();
   });
 
   test("a trip after sunset has no direct sun, and scores 100", async () => {
@@ -56,6 +57,20 @@ describe("the answer", () => {
     const cards = screen.getAllByTestId("leg-card");
     expect(cards).toHaveLength(3);
     for (const card of cards) expect(within(card).getByText("Sit on the LEFT")).toBeOnTheScreen();
+  });
+
+  test("after a train reverses, the leg's card and the share give the other side as the same seat", async () => {
+    const legs = [
+      [kochi, thrissur],
+      [thrissur, aluva],
+    ].map((points) => ({ points, durationSec: 2400, distanceM: 50_000 }));
+    relay.route.mockResolvedValueOnce({ data: { approximate: false, legs } });
+    await plan({ vehicle: "train", stops: [thrissur], destination: aluva });
+    const sameSeat = /Sit on the RIGHT\s*The train has reversed.*the side that you took at the start/;
+    expect(screen.getByTestId("headline")).toHaveTextContent("Sit on the LEFT");
+    expect(screen.getAllByTestId("leg-card")[1]).toHaveTextContent(sameSeat);
+    await tap("Share");
+    expect(screen.getByTestId("share-card")).toHaveTextContent(sameSeat);
   });
 
   test("the return trip leaves an hour after the arrival", async () => {

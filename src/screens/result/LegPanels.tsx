@@ -4,13 +4,12 @@ import { Panel } from "@/components/Panel";
 import { Remark } from "@/components/Remark";
 import { Words } from "@/components/Words";
 import { useLanguage } from "@/i18n";
+import { wordLegs } from "@/i18n/legWords";
 import { DOT } from "@/i18n/phrases";
-import { otherSide } from "@/lib";
 import type { Trip } from "@/state/answer";
 import { usePhrases, useTripClock } from "@/state/wording";
 import { LegEnds } from "./LegEnds";
 
-/** Each leg's own answer, for someone who rides only that. It tells no one to move. */
 export function LegPanels({ trip }: { trip: Trip }): ReactElement {
   const { t } = useLanguage();
   const say = usePhrases();
@@ -19,10 +18,9 @@ export function LegPanels({ trip }: { trip: Trip }): ReactElement {
 
   return (
     <>
-      {analysis.perLeg.map(({ legIndex, recommendedSide, sunless, reversed, shadeScore }) => {
+      {wordLegs(trip, t, say).map(({ places, scope, answer, reversal, wait }, legIndex) => {
         const leg = trip.legs[legIndex];
-        const waitSec = request.waitsSec?.[legIndex] ?? 0;
-        const isSameSeat = analysis.overallSide !== "either" && recommendedSide === otherSide(analysis.overallSide);
+        const { shadeScore, sunless } = analysis.perLeg[legIndex];
         const facts = [
           say.period(clock, Date.parse(leg.startAt), Date.parse(leg.endAt), request.tripSec === undefined),
           say.score(shadeScore, { sunless, approximate }),
@@ -30,28 +28,28 @@ export function LegPanels({ trip }: { trip: Trip }): ReactElement {
         return (
           <Panel key={legIndex} testID="leg-card" label={t("trip.leg", { number: legIndex + 1 })}>
             <View>
-              <Words look="strong">{say.between(leg.from, leg.to)}</Words>
+              <Words look="strong">{places}</Words>
               <Words look="small" tone="faintInk">
                 {facts.join(DOT)}
               </Words>
             </View>
             <View>
-              {!sunless && (
+              {scope && (
                 <Words look="small" tone="faintInk">
-                  {t("result.legAlone")}
+                  {scope}
                 </Words>
               )}
-              <Words look="title">{sunless ? t("result.legDark") : t(`headline.${recommendedSide}`)}</Words>
+              <Words look="title">{answer}</Words>
             </View>
-            {reversed && recommendedSide !== "either" && (
+            {reversal && (
               <Remark icon="returnTrip">
-                <Words>{t(isSameSeat ? "result.sameSeat" : "result.reversedLeg")}</Words>
+                <Words>{reversal}</Words>
               </Remark>
             )}
             <LegEnds leg={leg} />
-            {waitSec > 0 && (
+            {wait && (
               <Remark icon="pause">
-                <Words>{t("wait.length", { duration: say.duration(waitSec), place: say.name(leg.to) })}</Words>
+                <Words>{wait}</Words>
               </Remark>
             )}
           </Panel>

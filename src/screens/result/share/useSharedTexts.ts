@@ -1,4 +1,5 @@
 import { useLanguage } from "@/i18n";
+import { wordLegs } from "@/i18n/legWords";
 import { DOT } from "@/i18n/phrases";
 import type { Advice } from "@/lib";
 import { verdictOf, type Trip } from "@/state/answer";
@@ -10,7 +11,7 @@ export type SharedTexts = {
   headline: string;
   details: string[];
   moves: { title: string; steps: string[] } | null;
-  /** Under their heading, or nothing for a trip with no stops. */
+  /** Empty for a trip with no stops. */
   legs: string[];
   footnotes: string[];
   whole: string;
@@ -21,7 +22,7 @@ export function useSharedTexts(trip: Trip, advice: Advice): SharedTexts {
   const { t } = useLanguage();
   const say = usePhrases();
   const words = useAdviceWords(trip, advice);
-  const { request, analysis, departureMs, arrivalMs } = trip;
+  const { request, departureMs, arrivalMs } = trip;
   const clock = useTripClock(request);
   const verdict = verdictOf(trip);
 
@@ -40,19 +41,9 @@ export function useSharedTexts(trip: Trip, advice: Advice): SharedTexts {
     words.notes.map(({ text }) => text),
     words.reasons,
   ].flat();
-  const legs = (request.stops.length > 0 ? analysis.perLeg : []).flatMap(
-    ({ legIndex, recommendedSide, sunless, reversed }) => {
-      const { from, to } = trip.legs[legIndex];
-      const waitSec = request.waitsSec?.[legIndex] ?? 0;
-      const answer = sunless
-        ? t("result.legDark")
-        : [t("result.legAlone"), t(`headline.${recommendedSide}`)].join(": ");
-      return [
-        [say.between(from, to), answer].join(DOT),
-        ...(reversed && recommendedSide !== "either" ? [t("result.reversedLeg")] : []),
-        ...(waitSec > 0 ? [t("wait.length", { duration: say.duration(waitSec), place: say.name(to) })] : []),
-      ];
-    },
+  const legs = (request.stops.length > 0 ? wordLegs(trip, t, say) : []).flatMap(
+    ({ places, scope, answer, reversal, wait }) =>
+      [[places, scope ? `${scope}: ${answer}` : answer].join(DOT), reversal ?? [], wait ?? []].flat(),
   );
   // The reader may be in any zone, so it is always named.
   const footnotes = [t("result.frame"), say.zone(request.origin, departureMs)];
