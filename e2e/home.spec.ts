@@ -41,6 +41,7 @@ test("recents name their stops, a double tap deletes one, and deleting and clear
 
 test("a double tap removes one stop, and a swap turns the rest round with their waits", async ({ page, rider }) => {
   await rider.fill({ stops: ["Kollam", "Aluva", "Angamali"] });
+  await rider.tap("Add a wait");
   await rider.field("Wait at Aluva").selectOption("30");
   await rider.button("Remove stop 1").dblclick({ delay: 40 });
   await rider.tap("Swap origin and destination");

@@ -13,6 +13,7 @@ test("a lunch stop reaches Result, Timeline, the share, the recent and the way b
     vehicle: "car",
     at: "2027-06-21T09:00",
   });
+  await rider.tap("Add a wait");
   await rider.field("Wait at Richmond").selectOption("90");
   await rider.arriveAt("2027-06-21T15:30");
   await rider.tap("Analyse");

@@ -6,26 +6,24 @@ import { ChoiceField } from "@/components/ChoiceField";
 import { DepartureField } from "@/components/DepartureField";
 import { Panel } from "@/components/Panel";
 import { useLanguage } from "@/i18n";
-import { draftArrivalMs, draftFault, draftPlan, setDeparture, setWait, useDraft } from "@/state/draft";
-import { usePhrases } from "@/state/wording";
+import { draftArrivalMs, draftFault, draftPlan, setDeparture, useDraft } from "@/state/draft";
 import { SPACE } from "@/theme/metrics";
 import { VEHICLES } from "@/types/trip";
-
-const steps = (from: number, to: number, by: number): number[] =>
-  Array.from({ length: (to - from) / by }, (_, i) => from + i * by);
-/** In minutes, up to a day. The sun moves little in one step. */
-const WAITS = [...steps(0, 60, 5), ...steps(60, 240, 15), ...steps(240, 1500, 60)];
+import { WaitFields } from "./WaitFields";
 
 export function JourneyPanel({ nowMs }: { nowMs: number }): ReactElement {
   const { t } = useLanguage();
-  const say = usePhrases();
   const draft = useDraft();
   const [wantsArrival, setWantsArrival] = useState(false);
   const showsArrival = wantsArrival || draft.typedArrival !== null;
-  const waits =
-    draft.stops.length > 0
-      ? WAITS.map((minutes) => ({ value: minutes, label: minutes ? say.duration(minutes * 60) : t("wait.none") }))
-      : [];
+  const [wantsWaits, setWantsWaits] = useState(false);
+  // Once shown they stay, or the last wait would take its own field away with it.
+  if (!wantsWaits && draft.waitsSec.some(Boolean)) setWantsWaits(true);
+  const links = [
+    { label: t("departure.now"), isShown: draft.typedTime !== null, onPress: () => setDeparture(null) },
+    { label: t("wait.add"), isShown: draft.stops.length > 0 && !wantsWaits, onPress: () => setWantsWaits(true) },
+    { label: t("arrival.set"), isShown: !showsArrival, onPress: () => setWantsArrival(true) },
+  ].filter(({ isShown }) => isShown);
 
   return (
     <Panel label={t("home.journey")}>
@@ -42,24 +40,14 @@ export function JourneyPanel({ nowMs }: { nowMs: number }): ReactElement {
         typed={draft.typedTime}
         onChange={(_, typed) => setDeparture(typed)}
       />
-      {(draft.typedTime || !showsArrival) && (
+      {links.length > 0 && (
         <View style={styles.links}>
-          {draft.typedTime && (
-            <ActionButton kind="link" label={t("departure.now")} onPress={() => setDeparture(null)} />
-          )}
-          {!showsArrival && <ActionButton kind="link" label={t("arrival.set")} onPress={() => setWantsArrival(true)} />}
+          {links.map(({ label, onPress }) => (
+            <ActionButton key={label} kind="link" {...{ label, onPress }} />
+          ))}
         </View>
       )}
-      {draft.stops.map((stop, index) => (
-        <ChoiceField
-          key={index}
-          label={t("wait.label", { place: say.name(stop) })}
-          icon="pause"
-          value={(draft.waitsSec[index] ?? 0) / 60}
-          options={waits}
-          onChange={(minutes) => setWait(index, minutes * 60)}
-        />
-      ))}
+      {wantsWaits && <WaitFields />}
       {showsArrival && (
         <ArrivalField
           origin={draft.origin}

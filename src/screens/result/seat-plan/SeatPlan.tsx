@@ -1,17 +1,15 @@
 import type { ReactElement } from "react";
-import { StyleSheet, Text, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { AfterFirstPaint } from "@/components/AfterFirstPaint";
 import { Direction } from "@/components/Direction";
 import { Svg } from "@/components/vector";
 import { useLanguage } from "@/i18n";
 import { bandAt, type Advice } from "@/lib";
 import type { Trip } from "@/state/answer";
-import { usePhrases } from "@/state/wording";
-import { SPACE } from "@/theme/metrics";
-import { usePalette } from "@/theme/palette";
 import type { Segment, Side } from "@/types/trip";
 import { BODY_LENGTH, PLAN_MARGIN, PLAN_WIDTH, SEAT_BOXES, sunSpot } from "./layouts";
 import { Chairs, PlanSun, SeatMark } from "./PlanMarks";
+import { SeatFigures } from "./SeatFigures";
 import { VehicleBody } from "./VehicleBody";
 
 const LENGTHWISE_DEG = 15;
@@ -35,8 +33,6 @@ export function SeatPlan({
   moment: Segment | null;
 }): ReactElement {
   const { t } = useLanguage();
-  const palette = usePalette();
-  const say = usePhrases();
   const { vehicle, approximate } = trip;
   const { marked, twin, driverSide } = advice;
   const inBands = approximate || moment !== null;
@@ -65,45 +61,9 @@ export function SeatPlan({
           {[marked, twin].map((seat) => seat && <SeatMark key={seat.id} box={SEAT_BOXES[vehicle](seat)} />)}
         </Svg>
       </View>
-      <AfterFirstPaint>
-        {marked &&
-          seats.map((seat) => {
-            const { x, y, width, rowHeight, rows } = seat.box;
-            const detail = t("plan.seatDetail", { seat: t(`seat.${seat.id}`), detail: say.seatSun(seat, inBands) });
-            const isMarked = seat.id === marked.id || seat.id === twin?.id;
-            const look = rows > 1 ? SMALL : LARGE;
-            // The figures are part of a drawing, so they do not grow with the reader's text size. Their labels say the same.
-            return (
-              <Text
-                key={seat.id}
-                accessible
-                role="img"
-                allowFontScaling={false}
-                testID={seat.id === marked.id ? "marked-seat" : "seat"}
-                aria-label={isMarked ? `${detail}. ${t("plan.yourSeat")}` : detail}
-                style={[
-                  look.figure,
-                  { left: x, top: PLAN_MARGIN + y + (rows * rowHeight) / 2, width, color: palette.band[seat.band].ink },
-                ]}
-              >
-                {!inBands && t("units.number", { value: Math.round(seat.sunMin), useGrouping: false })}
-                {!inBands && <Text style={look.unit}>{`\n${t("units.min")}`}</Text>}
-              </Text>
-            );
-          })}
-      </AfterFirstPaint>
+      <AfterFirstPaint>{marked && <SeatFigures {...{ seats, marked, twin, inBands }} />}</AfterFirstPaint>
     </Direction>
   );
 }
-
-const LINES = { position: "absolute", fontWeight: "700", textAlign: "center" } as const;
-const SMALL = StyleSheet.create({
-  figure: { ...LINES, height: 24, marginTop: -SPACE.cosy, fontSize: 13, lineHeight: 12 },
-  unit: { fontSize: 9, lineHeight: 10, fontWeight: "400" },
-});
-const LARGE = StyleSheet.create({
-  figure: { ...LINES, height: 32, marginTop: -SPACE.roomy, fontSize: 17, lineHeight: 17 },
-  unit: { fontSize: 11, lineHeight: 13, fontWeight: "400" },
-});
 
 const styles = StyleSheet.create({ plan: { width: PLAN_WIDTH, alignSelf: "center" } });
