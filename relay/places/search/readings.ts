@@ -14,15 +14,19 @@ const ADDRESS_NUMBER = /^(?!\d+(st|nd|rd|th)$).*\d/;
 type Reading = (typed: Term[], index: PlaceIndex) => Term[][];
 
 /** The most faithful first. Each is tried only if those before it find nothing. */
-export const READINGS: Reading[] = [
-  (typed) => [typed],
-  withoutAddressNumbers,
-  (typed, index) => [typed.map((term) => withSlips(term, index)), ...respaced(typed, index)],
-];
+export const READINGS: Reading[] = [asTyped, withoutAddressNumbers, mistyped];
+
+function asTyped(typed: Term[]): Term[][] {
+  return [typed];
+}
 
 function withoutAddressNumbers(typed: Term[]): Term[][] {
   const rest = typed.filter(({ word }) => !ADDRESS_NUMBER.test(word));
   return rest.length > 0 && rest.length < typed.length ? [rest] : [];
+}
+
+function mistyped(typed: Term[], index: PlaceIndex): Term[][] {
+  return [typed.map((term) => withSlips(term, index)), ...respaced(typed, index)];
 }
 
 /** With one space less or one more: "New Castle" for Newcastle, and "Newyork". */
