@@ -41,7 +41,7 @@ export function SeatFigures({ seats, marked, twin, inBands }: Props): ReactNode 
 
 const LINES = { position: "absolute", fontWeight: "700", textAlign: "center" } as const;
 const SMALL = StyleSheet.create({
-  figure: { ...LINES, height: 24, marginTop: -SPACE.cosy, paddingTop: SPACE.hair, fontSize: 13, lineHeight: 11 },
+  figure: { ...LINES, height: 24, marginTop: -SPACE.cosy, paddingTop: SPACE.hair, fontSize: 12, lineHeight: 10 },
   unit: { fontSize: 9, lineHeight: 9, fontWeight: "400" },
 });
 const LARGE = StyleSheet.create({
