@@ -67,6 +67,12 @@ test.each([
   expect((await suggest(text))[0]).toMatchObject({ name, countryCode });
 });
 
+test("a slip in one word does not bend the word beside it", async () => {
+  const names = (await suggest("fort wlliam")).map(({ name }) => name);
+  expect(names[0]).toBe("Fort William");
+  expect(names).not.toContain("Port William");
+});
+
 test("the nearest namesake comes first, and a city's exact name still finds it", async () => {
   const { places } = (await relay.ask("suggest", { text: "Newport", near: { lat: 41.5, lng: -71.3 } })).body;
   expect(places[0].area).toMatch(/^Rhode Island/);

@@ -44,9 +44,10 @@ function partOfName(terms: Term[], index: PlaceIndex): string {
   // A lone letter narrows little and costs much. Scoring checks every term.
   const telling = terms.filter(({ word }) => word.length > 1);
   const asked = (telling.length > 0 ? telling : terms).slice(0, MAX_TERMS);
-  const begun = asked.map(({ word, forms, slips }) =>
-    anyOf([...[...forms, ...slips].map(quoted), ...beginningWith(word, index)]),
-  );
+  const begun = asked.map(({ word, forms, slips }) => {
+    const others = [...forms, ...slips].filter((other) => other !== word);
+    return anyOf([...beginningWith(word, index), ...others.map(quoted)]);
+  });
   if (asked.length === 1) return `name:${begun[0]}`;
   const anywhere = asked.map(({ kinds, countries }, i) => {
     const marks = [...kinds.map(kindMark), ...countries.map(countryMark)];
@@ -56,10 +57,11 @@ function partOfName(terms: Term[], index: PlaceIndex): string {
   return [...anywhere, ...(asked.length === 2 ? [`name:${anyOf(begun)}`] : [])].join(" AND ");
 }
 
+/** The word itself is among them. */
 function beginningWith(word: string, index: PlaceIndex): string[] {
-  if (word.length === 1) return [];
+  if (word.length === 1) return [quoted(word)];
   const prefix = [`${quoted(word)}*`];
   if (word.length <= INDEXED_PREFIX) return prefix;
   const { uses, commonest } = index.completions(word, MAX_COMPLETIONS);
-  return commonest.length > 1 && uses < CHEAP_MERGE_USES ? prefix : commonest.map(quoted);
+  return commonest.length > 1 && uses < CHEAP_MERGE_USES ? prefix : [word, ...commonest].map(quoted);
 }

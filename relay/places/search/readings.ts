@@ -26,7 +26,14 @@ function withoutAddressNumbers(typed: Term[]): Term[][] {
 }
 
 function mistyped(typed: Term[], index: PlaceIndex): Term[][] {
-  return [typed.map((term) => withSlips(term, index)), ...respaced(typed, index)];
+  // A word that means nothing is the likely slip, so the "park" beside it is not also read as "bark".
+  const unknown = typed.filter((term) => isUnknown(term, index));
+  const suspects = unknown.length > 0 ? unknown : typed;
+  return [typed.map((term) => (suspects.includes(term) ? withSlips(term, index) : term)), ...respaced(typed, index)];
+}
+
+function isUnknown({ word, forms, kinds, countries }: Term, index: PlaceIndex): boolean {
+  return forms.length === 1 && kinds.length + countries.length === 0 && index.completions(word, 1).uses === 0;
 }
 
 /** With one space less or one more: "New Castle" for Newcastle, and "Newyork". */
