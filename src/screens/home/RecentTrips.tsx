@@ -21,14 +21,19 @@ import { gestures } from "./laterGestures";
 import { useSwipeGuard } from "./useSwipeGuard";
 
 type Props = { nowMs: number; onReuse: (recent: RecentSearch) => void };
+type ListProps = Props & { recents: RecentSearch[] };
 
-export function RecentTrips({ nowMs, onReuse }: Props): ReactElement {
-  const { t } = useLanguage();
+export function RecentTrips(props: Props): ReactElement {
   const latest = useDeferredValue(useRecents((state) => state.recents));
-  const forget = useSingleTap(forgetTrip);
   // A search adds its row just as Result opens, and Result must not wait for it.
   const [recents, setRecents] = useState(latest);
   if (useIsFocused() && recents !== latest) setRecents(latest);
+  return <RecentList {...props} recents={recents} />;
+}
+
+const RecentList = memo(function RecentList({ recents, nowMs, onReuse }: ListProps): ReactElement {
+  const { t } = useLanguage();
+  const forget = useSingleTap(forgetTrip);
 
   if (recents.length === 0) {
     return (
@@ -50,7 +55,7 @@ export function RecentTrips({ nowMs, onReuse }: Props): ReactElement {
       ))}
     </Panel>
   );
-}
+});
 
 type RowProps = Pick<Props, "onReuse"> & {
   recent: RecentSearch;
