@@ -15,7 +15,7 @@ import {
   SettingsScreen,
   TimelineScreen,
 } from "./laterScreens";
-import { titleBarFor } from "./TitleBar";
+import { underTitleBar } from "./TitleBar";
 
 /** Time for Home to be painted before anything else takes the network or the thread. */
 const SETTLE_MS = 300;
@@ -40,7 +40,7 @@ export function ScreenStack(): ReactElement {
       direction={direction}
       theme={{ ...base, colors: { ...base.colors, background: ground } }}
     >
-      <Stack.Navigator screenOptions={{ header: titleBarFor }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={underTitleBar}>
         <Stack.Screen name="Home" component={HomeScreen} options={{ title: t("app.name") }} />
         <Stack.Screen name="Result" component={ResultScreen} options={{ title: t("result.title") }} />
         <Stack.Screen name="RouteMap" component={RouteMapScreen} options={{ title: t("map.title") }} />

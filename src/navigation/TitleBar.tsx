@@ -1,5 +1,5 @@
 import type { NativeStackHeaderProps } from "@react-navigation/native-stack";
-import { memo, type ReactElement } from "react";
+import { memo, type PropsWithChildren, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Direction } from "@/components/Direction";
@@ -9,9 +9,19 @@ import { useLanguage } from "@/i18n";
 import { CONTENT_WIDTH, SCREEN_MARGIN, SPACE } from "@/theme/metrics";
 import { usePalette } from "@/theme/palette";
 
-/** Our own, because it must grow with large text and follow a change of language without a restart. */
-export function titleBarFor({ navigation, options, back }: NativeStackHeaderProps): ReactElement {
-  return <TitleBar navigation={navigation} title={options.title} back={back !== undefined} />;
+type Layout = PropsWithChildren<Omit<NativeStackHeaderProps, "back">>;
+
+/**
+ * Our own, because it must grow with large text and follow a change of language without a restart.
+ * As the stack's header, it would be measured and each new screen rendered again.
+ */
+export function underTitleBar({ navigation, route, options, children }: Layout): ReactElement {
+  return (
+    <>
+      <TitleBar navigation={navigation} title={options.title} back={route.name !== "Home"} />
+      {children}
+    </>
+  );
 }
 
 type Props = Pick<NativeStackHeaderProps, "navigation"> & { title?: string; back: boolean };

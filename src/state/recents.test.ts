@@ -7,6 +7,7 @@ import { newRequest } from "./requests";
 import { writesSettled } from "./writes";
 
 jest.mock("./notify");
+jest.mock("./afterPaint", () => ({ afterPaint: async () => {} }));
 
 const { kochi, thrissur } = FIXED_PLACES;
 const recents = () => useRecents.getState().recents;

@@ -6,6 +6,7 @@ import { copyRecords, removeRecords, type RecordKey } from "@/storage/records";
 import { forgetTab } from "@/storage/tab";
 import { keysOfAllTrips, keysOfRecents, loadPath, loadRecents, savePath, saveRecent } from "@/storage/trips";
 import type { Itinerary, Place, RecentSearch, RoutePath, TripRequest } from "@/types/trip";
+import { afterPaint } from "./afterPaint";
 import { forgetDaylight } from "./daylight";
 import { notify } from "./notify";
 import { queryClient } from "./queryClient";
@@ -40,7 +41,7 @@ export function rememberTrip(request: TripRequest, path?: RoutePath): void {
   void persist(async () => {
     await saveRecent(recent);
     await removeRecords(keysOfRecents(all.slice(MAX_RECENTS).map(({ id }) => id)));
-    if (path) await savePath(recents, path);
+    if (path) await afterPaint().then(() => savePath(recents, path));
   });
 }
 
