@@ -5,6 +5,7 @@ import { createContext, use } from "react";
 import { initReactI18next } from "react-i18next";
 import { firstSpoken, LANGUAGES, type Language, type Texts } from "./languages";
 import en from "./locales/en.json";
+import { formatNumber } from "./numbers";
 
 declare module "i18next" {
   interface CustomTypeOptions {
@@ -22,6 +23,7 @@ void i18n.use(initReactI18next).init({
   // Texts are only ever drawn as text, never as markup.
   interpolation: { escapeValue: false },
 });
+i18n.services.formatter?.add("number", formatNumber);
 
 const englishLocale = `en-${getLocales().find(({ languageCode }) => languageCode === "en")?.regionCode ?? "GB"}`;
 
