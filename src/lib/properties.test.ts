@@ -1,5 +1,5 @@
 import * as fc from "fast-check";
-import { adviseRider, analyseTrip, metresBetween, scanDepartures, scanSeats, sunPosition } from "./index";
+import { adviseRider, analyseTrip, markedSeatOf, metresBetween, scanDepartures, scanSeats, sunPosition } from "./index";
 import { anyPath, anyTiming, between, ordinaryPath, SEEDED } from "./testing/arbitraries";
 import { grid, leg, ride, segmentsOf, separationDeg, sum } from "./testing/trips";
 
@@ -107,7 +107,7 @@ test("the totals are the sums of the segments", () => {
   });
 });
 
-test("every point of a scan is what Result shows for that time", () => {
+test("every point of a scan, and a compared seat, is what Result shows for that time", () => {
   forAll(anyPath, anyTiming, (path, timing) => {
     for (const point of scanSeats(path, timing, { windowHours: 8, stepMin: 240 })) {
       const outcome = analyseTrip(path, { ...timing, departureAt: point.departureAt });
@@ -119,6 +119,7 @@ test("every point of a scan is what Result shows for that time", () => {
         sunless: analysis.sunless,
         seat: adviseRider(outcome, null).marked ?? {},
       });
+      expect(markedSeatOf(outcome)).toEqual(adviseRider(outcome, null).marked);
     }
   });
 });

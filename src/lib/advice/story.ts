@@ -1,5 +1,6 @@
 import type { Segment, Side } from "../../types/trip";
 import type { TripOutcome } from "../trip/analyse";
+import { sum } from "../trip/timing";
 import { otherSide, secondsOf } from "../trip/verdict";
 import { planMoves, type Moves } from "./moves";
 import { rateSeats, seatOn, seatToMark, type RatedSeat, type Seating } from "./seatChoice";
@@ -16,13 +17,28 @@ export type Story = Seating & {
   moves: Moves | null;
 };
 
+function seatingOf(outcome: TripOutcome, driverSide: Side | null): Seating {
+  const { vehicle, analysis, legs } = outcome;
+  const rideMin = sum(legs.map((leg) => secondsOf(leg.segments))) / 60;
+  return {
+    vehicle,
+    side: analysis.overallSide,
+    seats: rateSeats(vehicle, outcome.seats, rideMin, driverSide),
+    rideMin,
+  };
+}
+
+/** The seat that the advice marks, without the work of wording it. `null` with no direct sun. */
+export function markedSeatOf(outcome: TripOutcome): RatedSeat | null {
+  return outcome.analysis.sunless ? null : seatToMark(seatingOf(outcome, null));
+}
+
 export function tellStory(outcome: TripOutcome, trafficSide: Side | null): Story {
-  const { vehicle, approximate, analysis } = outcome;
+  const { approximate } = outcome;
   const segments = outcome.legs.flatMap((leg) => leg.segments);
   const driverSide = trafficSide && otherSide(trafficSide);
-  const rideMin = secondsOf(segments) / 60;
-  const seats = rateSeats(vehicle, outcome.seats, rideMin, driverSide);
-  const seating = { vehicle, side: analysis.overallSide, seats, rideMin };
+  const seating = seatingOf(outcome, driverSide);
+  const { seats } = seating;
   const marked = seatToMark(seating);
   const [left, right] = [seatOn("left", marked, seats), seatOn("right", marked, seats)];
   const across = marked === left || (marked !== right && right.sunMin > left.sunMin) ? right : left;

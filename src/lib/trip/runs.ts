@@ -1,4 +1,4 @@
-import type { Exposure, Position, Segment, TimedLeg } from "../../types/trip";
+import type { Exposure, Segment, TimedLeg } from "../../types/trip";
 import { endMsOf } from "./verdict";
 
 /** What the map and the timeline call a segment. */
@@ -29,11 +29,4 @@ export function joinIntoRuns(legs: TimedLeg[]): Run[] {
     }
   }
   return runs;
-}
-
-/** The line that neighbouring segments of a leg follow. */
-export function shapeOf(segments: Segment[], legPoints: Position[]): Position[] {
-  const first = segments[0];
-  const last = segments[segments.length - 1];
-  return [first.start, ...legPoints.slice(first.innerPoints[0], last.innerPoints[1]), last.end];
 }

@@ -7,7 +7,7 @@ import { Page } from "@/components/Page";
 import { Panel } from "@/components/Panel";
 import { WithRoute } from "@/components/WithRoute";
 import { useLanguage } from "@/i18n";
-import { adviseRider } from "@/lib";
+import { markedSeatOf } from "@/lib";
 import { tripFor } from "@/state/answer";
 import { useComparedTimes } from "@/state/comparisons";
 import { notify } from "@/state/notify";
@@ -38,7 +38,7 @@ function Comparison({ request, path, onOpen }: Props): ReactElement {
     () =>
       timesMs.map((atMs) => {
         const trip = tripFor(atMs === Date.parse(request.departureAt) ? request : leavingAt(request, atMs), path);
-        return { ...trip, marked: adviseRider(trip, null).marked };
+        return { ...trip, marked: markedSeatOf(trip) };
       }),
     [timesMs, request, path],
   );

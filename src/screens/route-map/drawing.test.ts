@@ -8,6 +8,15 @@ const drawing = drawTrace(trace, SCALE);
 const lightAt = (pointsEast, northM = 1500) =>
   trace.lights[drawing.segmentAt({ ...toSpot(grid([0, northM])[0], 0), x: pointsEast * SCALE })];
 
+test("the line passes through each of the route's points, in order", () => {
+  const points = grid([0, 0], [0, 300], [0, 600], [700, 600], [700, 100]);
+  const [line] = traceOf(ride([leg(points, 2)]).legs).legs;
+  const places = points.map((point) => toSpot(point, 0));
+  const found = places.map(({ x, y }) => line.findIndex((spot) => Math.hypot(spot.x - x, spot.y - y) < 1e-9));
+  expect([found[0], found.at(-1)]).toEqual([0, line.length - 1]);
+  expect(found).toEqual([...new Set(found)].sort((a, b) => a - b));
+});
+
 test("a road that is taken twice shows both passes, side by side", () => {
   const eastOf = ({ light, lines }) => [light, Math.round(lines[0][1].x / SCALE)];
   expect(drawing.layers.map(eastOf)).toEqual([

@@ -1,4 +1,4 @@
-import { lightOf, LIGHTS, RAD, shapeOf, signedDeg, type Light } from "@/lib";
+import { lightOf, LIGHTS, RAD, signedDeg, type Light } from "@/lib";
 import type { Leg, Position } from "@/types/trip";
 
 // Sizes are in points on the screen.
@@ -30,21 +30,24 @@ export function traceOf(legs: Leg[]): Trace {
   const { lng } = legs[0].points[0];
   const lights: Light[] = [];
   const [min, max] = [toSpot(legs[0].points[0], lng), toSpot(legs[0].points[0], lng)];
-  const traced = legs.map(({ segments, points }) =>
-    segments.flatMap((each, i) => {
+  const traced = legs.map(({ segments, points }) => {
+    const line: Trace["legs"][number] = [];
+    function reach(point: Position, segment: number): void {
+      const { x, y } = toSpot(point, lng);
+      min.x = Math.min(min.x, x);
+      min.y = Math.min(min.y, y);
+      max.x = Math.max(max.x, x);
+      max.y = Math.max(max.y, y);
+      line.push({ x, y, segment });
+    }
+    reach(segments[0].start, lights.length);
+    for (const each of segments) {
       const segment = lights.push(lightOf(each)) - 1;
-      return shapeOf([each], points)
-        .slice(i === 0 ? 0 : 1)
-        .map((point) => {
-          const { x, y } = toSpot(point, lng);
-          min.x = Math.min(min.x, x);
-          min.y = Math.min(min.y, y);
-          max.x = Math.max(max.x, x);
-          max.y = Math.max(max.y, y);
-          return { x, y, segment };
-        });
-    }),
-  );
+      for (let i = each.innerPoints[0]; i < each.innerPoints[1]; i++) reach(points[i], segment);
+      reach(each.end, segment);
+    }
+    return line;
+  });
   return { legs: traced, lights, min, max };
 }
 
@@ -101,12 +104,13 @@ export function drawTrace({ legs, lights }: Trace, degPerPoint: number): Drawing
 }
 
 function piecesOf(points: Trace["legs"][number], degPerPoint: number): Piece[] {
-  const kept: number[] = [];
-  points.forEach(({ x, y }, i) => {
+  const leastSquared = (LEAST_PIECE * degPerPoint) ** 2;
+  const kept = [0];
+  for (let i = 1; i < points.length; i++) {
     const last = points[kept[kept.length - 1]];
-    if (!last || i === points.length - 1 || Math.hypot(x - last.x, y - last.y) >= LEAST_PIECE * degPerPoint)
-      kept.push(i);
-  });
+    const squared = (points[i].x - last.x) ** 2 + (points[i].y - last.y) ** 2;
+    if (squared >= leastSquared || i === points.length - 1) kept.push(i);
+  }
   const shifted = kept.map((index, i) => {
     const [before, after] = [points[kept[i - 1] ?? index], points[kept[i + 1] ?? index]];
     const [dx, dy] = [after.x - before.x, after.y - before.y];
