@@ -13,6 +13,23 @@ test("a recent shows the side for leaving now, with no tap and no scrolling", as
   await expect(rider.text("Leaving now: Sit on the LEFT")).toBeInViewport({ ratio: 1 });
 });
 
+test("a route is kept when the page is left before its answer is painted", async ({ page, rider }) => {
+  await rider.fill();
+  const left = page.waitForEvent("load");
+  await rider.button("Analyse").evaluate((button) => {
+    window.requestAnimationFrame = () => 0;
+    const watch = new MutationObserver(() => {
+      if (!document.querySelector("[data-testid=headline]")) return;
+      watch.disconnect();
+      location.assign("/");
+    });
+    watch.observe(document.body, { childList: true, subtree: true });
+    button.click();
+  });
+  await left;
+  await expect(rider.text(/^Leaving now/)).toBeVisible();
+});
+
 test("a typed departure stays when a recent is tapped, and a recent's own time does not", async ({ rider }) => {
   await rememberTrips(rider, { to: "Aluva", at: "2027-03-21T09:00" }, {});
   await rider.tap(/^Kochi to Thrissur/);
