@@ -17,7 +17,7 @@ export function scanSeats(path: RoutePath, timing: TripTiming, window: ScanWindo
   const { vehicle } = timing;
   const rideMin = sum(scheduleOf(path, timing).legsSec) / 60;
   return scanWith(path, timing, window, (point, spans, departureMs) => {
-    const suns = sunInCabin(spans, departureMs, { litOnly: true });
+    const suns = point.sunless ? [] : sunInCabin(spans, departureMs, { litOnly: true });
     const seats = rateSeats(vehicle, sunPerSeat(CABINS[vehicle], suns), rideMin, null);
     return { ...point, seat: seatToMark({ vehicle, side: point.side, seats, rideMin }) };
   });
